@@ -1,0 +1,35 @@
+import { linesOf } from '@/domain/cards/text';
+import { costNamedIn, FREE } from '@/domain/mana/cost';
+
+import type { Play } from './play';
+
+const DISCARD_ABILITY = /^([^:"]*)Discard this card[^:.]*: (.+)/;
+const SORCERY_SPEED = /only as a sorcery/;
+const CYCLING = /^[\w ]*cycling[ —].+/im;
+const CYCLING_TRIGGER = /^When you cycle (?:or discard )?this card[^,]*, (.+)/m;
+
+/** Abilities that are used from the hand, so that the card is never cast. */
+export function handAbilities(text: string): Play[] {
+  return [...linesOf(text).flatMap(discardAbility), ...cyclingTrigger(text)];
+}
+
+function discardAbility(line: string): Play[] {
+  const match = DISCARD_ABILITY.exec(line);
+  if (!match || SORCERY_SPEED.test(line)) return [];
+  return [ability(match[1], match[2], 'By discarding it: an ability, not a spell')];
+}
+
+function cyclingTrigger(text: string): Play[] {
+  const trigger = CYCLING_TRIGGER.exec(text);
+  const cycling = trigger && CYCLING.exec(text);
+  return cycling ? [ability(cycling[0], trigger[1], 'By cycling it: an ability, not a spell')] : [];
+}
+
+function ability(costText: string, text: string, condition: string): Play {
+  return {
+    cost: costNamedIn(costText) ?? FREE,
+    conditions: [condition],
+    text,
+    bringsCreature: false,
+  };
+}
