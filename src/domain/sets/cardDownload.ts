@@ -1,0 +1,42 @@
+import type { Card } from '@/domain/cards/card';
+import { importRecord, type Printing } from '@/domain/cards/importRecord';
+import { inListOrder } from '@/domain/cards/order';
+import { DownloadError, rejectIfCorrupt } from '@/domain/failure';
+import type { CardSource } from '@/domain/ports/CardSource';
+
+import { draftPool, standardPool } from './cardPool';
+import type { DraftSet } from './draftSet';
+
+export type Progress = { loaded: number; total: number };
+
+export type CardDownload = { cards: Card[]; skipped: number };
+
+type Options = { onProgress?: (progress: Progress) => void; signal?: AbortSignal };
+
+/** Downloads a draft set's pool, or Standard's when `set` is null. */
+export async function downloadCards(
+  source: CardSource,
+  set: DraftSet | null,
+  { onProgress, signal }: Options = {},
+): Promise<CardDownload> {
+  const printings: Printing[] = [];
+  let loaded = 0;
+
+  // Each page is imported as it arrives, so that taps never wait on the whole download.
+  await source.fetchCards(
+    set,
+    ({ records, total }) => {
+      printings.push(...records.flatMap((record) => importRecord(record) ?? []));
+      loaded += records.length;
+      onProgress?.({ loaded, total });
+    },
+    signal,
+  );
+
+  const skipped = loaded - printings.length;
+  rejectIfCorrupt(skipped, loaded);
+
+  const cards = set ? draftPool(printings, set) : standardPool(printings);
+  if (!set && cards.length === 0) throw new DownloadError({ reason: 'noCards' });
+  return { cards: inListOrder(cards), skipped };
+}
