@@ -1,0 +1,39 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { Services } from '@/domain/ports/Services';
+import type { Game } from '@/domain/session/game';
+
+import { openGameStore } from './gameStore';
+import { openLibrary, type Library } from './library/library';
+import { createUpdater, type Updater } from './library/updater';
+import { createSaver, type Saver } from './saver';
+import { openSettingsStore, type Settings } from './settingsStore';
+
+export type Stores = {
+  settings: StoreApi<Settings>;
+  game: StoreApi<Game>;
+  connection: StoreApi<{ online: boolean }>;
+  saver: Saver;
+  library: Library;
+  updater: Updater;
+};
+
+/** Reads all that the first screen needs, so that it is drawn once and right. Uses no network. */
+export async function openStores(services: Services): Promise<Stores> {
+  const connection = createStore(() => ({ online: true }));
+  services.network.watch((online) => connection.setState({ online }));
+
+  const saver = createSaver(services.keyValues);
+  const [settings, game, library] = await Promise.all([
+    openSettingsStore(services.keyValues, saver),
+    openGameStore(services.keyValues, saver),
+    openLibrary(services),
+  ]);
+  await library.open(settings.getState().environment);
+
+  const updater = createUpdater(library, {
+    ...services,
+    isOnline: () => connection.getState().online,
+  });
+  return { settings, game, connection, saver, library, updater };
+}
