@@ -1,0 +1,34 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { IconMeaning } from '@/theme/icons';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+type Props = PropsWithChildren<{ picture: ReactNode; title: string; help?: string }>;
+
+export function EmptyState({ picture, title, help, children }: Props): ReactNode {
+  return (
+    <View className="items-center gap-3 px-3 py-8">
+      {picture}
+      <Text size="title" weight="bold" className="text-center">
+        {title}
+      </Text>
+      {help && (
+        <Text tone="muted" className="text-center">
+          {help}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}
+
+export function Emblem({ icon }: { icon: IconMeaning }): ReactNode {
+  return (
+    <View className="rounded-full bg-accent/15 p-4">
+      <Icon meaning={icon} size={24} tone="accent" />
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { commonStrings } from '@/strings/common';
+import { useIsTextLarge } from '@/theme/Look';
+
+import { RoundButton } from './RoundButton';
+import { Screen } from './Screen';
+import { Text } from './Text';
+
+/** A screen above the Tracker, with a title and a way back. */
+export function Page({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  const isTextLarge = useIsTextLarge();
+  return (
+    <Screen>
+      <View className="flex-row items-center gap-3 px-3 py-2">
+        <RoundButton icon="back" label={commonStrings.back} onPress={leavePage} />
+        <Text
+          role="heading"
+          size={isTextLarge ? 'caption' : 'heading'}
+          weight="bold"
+          className="flex-1"
+        >
+          {title}
+        </Text>
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+/** A page that a link opened has nothing under it. */
+export function leavePage(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
