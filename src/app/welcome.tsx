@@ -1,0 +1,1 @@
+export { FirstLaunchScreen as default } from '@/features/first-launch/screens/FirstLaunchScreen';

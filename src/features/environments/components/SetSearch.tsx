@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
+import { environmentStrings } from '@/strings/environments';
+import { useLook } from '@/theme/Look';
+
+export function SetSearch({
+  typed,
+  onType,
+}: {
+  typed: string;
+  onType: (text: string) => void;
+}): ReactNode {
+  const { palette } = useLook();
+  return (
+    <View className="flex-row items-center rounded-2xl border border-line pl-3.5">
+      <Icon meaning="search" size={18} tone="muted" />
+      <TextInput
+        aria-label={environmentStrings.search}
+        placeholder={environmentStrings.search}
+        placeholderTextColor={palette.muted}
+        value={typed}
+        onChangeText={onType}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        // No line height: with one, iOS draws a field's text off centre.
+        className="min-h-12 min-w-0 flex-1 rounded-2xl px-2.5 font-regular text-[16px] text-ink"
+      />
+      {typed !== '' && (
+        <Tappable
+          label={environmentStrings.clearSearch}
+          onPress={() => onType('')}
+          className="items-center justify-center"
+        >
+          <Icon meaning="close" size={18} tone="muted" />
+        </Tappable>
+      )}
+    </View>
+  );
+}

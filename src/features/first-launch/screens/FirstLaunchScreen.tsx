@@ -1,0 +1,67 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import logo from '@/assets/logo.png';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Notice } from '@/components/Notice';
+import { Panel } from '@/components/Panel';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { NeededDownload } from '@/features/card-data/components/NeededDownload';
+import { useStores } from '@/state/contexts';
+import { useLibrary, useSettings } from '@/state/hooks';
+import { hasCardData } from '@/state/library/selectors';
+import { commonStrings } from '@/strings/common';
+import { firstLaunchStrings } from '@/strings/firstLaunch';
+import { useIsTextLarge } from '@/theme/Look';
+
+export function FirstLaunchScreen(): ReactNode {
+  const { settings } = useStores();
+  const isAccepted = useSettings(({ noticeAccepted }) => noticeAccepted);
+  const hasData = useLibrary(hasCardData);
+  const isTextLarge = useIsTextLarge();
+
+  return (
+    <Screen>
+      <ScrollView contentContainerClassName="grow gap-6 p-4">
+        <View className="grow justify-center gap-4">
+          <View className="items-center gap-2 py-6">
+            <Image source={logo} accessibilityLabel="" style={{ width: 88, height: 88 }} />
+            <Text
+              role="heading"
+              size={isTextLarge ? 'heading' : 'display'}
+              weight="bold"
+              className="mt-2"
+            >
+              {commonStrings.appName}
+            </Text>
+            <Text size="title" tone="muted" className="text-center">
+              {commonStrings.tagline}
+            </Text>
+          </View>
+          <Panel className="gap-2 p-4">
+            <View className="flex-row items-center gap-2">
+              <Icon meaning="fairPlay" size={18} />
+              <Text role="heading" weight="bold">
+                {commonStrings.fairPlayTitle}
+              </Text>
+            </View>
+            <Text>{commonStrings.fairPlay}</Text>
+          </Panel>
+          <Text size="caption" tone="muted" className="px-1">
+            {commonStrings.fanContent}
+          </Text>
+        </View>
+
+        {hasData ? <Notice icon="chosen" text={firstLaunchStrings.ready} /> : <NeededDownload />}
+        <Button
+          label={isAccepted ? firstLaunchStrings.waiting : firstLaunchStrings.accept}
+          disabled={isAccepted}
+          onPress={() => settings.setState({ noticeAccepted: true })}
+        />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import type { Kind } from '@/domain/cards/card';
+import type { Section } from '@/domain/threats/sections';
+import { shortKindNames } from '@/strings/cards';
+import { trackerStrings } from '@/strings/tracker';
+import { toneOf } from '@/theme/gameColours';
+
+import { LayoutToggle } from './LayoutToggle';
+
+type Props = { sections: Section[]; onChoose: (kind: Kind) => void };
+
+export function Tally({ sections, onChoose }: Props): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-1 py-1">
+      <View className="shrink grow flex-row flex-wrap">
+        {sections.map(({ kind, castable, alsoPossible }) => (
+          <KindCount
+            key={kind}
+            kind={kind}
+            castable={castable.length}
+            possible={alsoPossible.length}
+            onChoose={onChoose}
+          />
+        ))}
+      </View>
+      <LayoutToggle />
+    </View>
+  );
+}
+
+type CountProps = Pick<Props, 'onChoose'> & { kind: Kind; castable: number; possible: number };
+
+const KindCount = memo(function KindCount({
+  kind,
+  castable,
+  possible,
+  onChoose,
+}: CountProps): ReactNode {
+  return (
+    <Tappable
+      label={trackerStrings.tally(kind, castable, possible)}
+      accessibilityHint={trackerStrings.tallyHint}
+      disabled={castable + possible === 0}
+      onPress={() => onChoose(kind)}
+      className="grow items-center justify-center px-px"
+    >
+      <Text size="title" weight="bold" tone={toneOf(kind)} tabular>
+        {castable === 0 && possible > 0 ? `+${possible}` : castable}
+      </Text>
+      <Text size="tiny" tone="muted" className="tracking-[-0.3px]">
+        {shortKindNames[kind]}
+      </Text>
+    </Tappable>
+  );
+});

@@ -1,0 +1,65 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { List } from '@/components/List';
+import { PanelRow } from '@/components/Panel';
+import type { Threat } from '@/domain/threats/sections';
+import { CardDetailSheet } from '@/features/card-detail/components/CardDetailSheet';
+import type { Results } from '@/features/tracker/hooks/useResults';
+import type { ResultItem } from '@/features/tracker/services/resultItems';
+
+import { FoldButton } from './FoldButton';
+import { SectionHeading } from './SectionHeading';
+import { ThreatRow } from './ThreatRow';
+import { TileRow } from './TileRow';
+
+type Props = { results: Results; header: ReactElement; footer?: ReactElement | null };
+
+/** The sections, and Card Detail for whichever card is tapped. */
+export function ResultList({ results, header, footer }: Props): ReactNode {
+  const { items, listRef, toggleFold } = results;
+  const [opened, setOpened] = useState<Threat | null>(null);
+
+  const renderItem = useCallback(
+    ({ item, index }: ListRenderItemInfo<ResultItem>): ReactElement => {
+      if (item.type === 'title') return <SectionHeading kind={item.kind} count={item.count} />;
+      if (item.type === 'tiles') return <TileRow threats={item.threats} onOpen={setOpened} />;
+      return (
+        <>
+          <PanelRow isFirst={!isInPanel(items[index - 1])} isLast={!isInPanel(items[index + 1])}>
+            {item.type === 'row' ? (
+              <ThreatRow {...item.threat} onOpen={setOpened} />
+            ) : (
+              <FoldButton fold={item} onToggle={toggleFold} />
+            )}
+          </PanelRow>
+          {items[index + 1]?.type === 'tiles' && <View className="h-2" />}
+        </>
+      );
+    },
+    [items, toggleFold],
+  );
+
+  return (
+    <>
+      <List
+        ref={listRef}
+        data={items}
+        renderItem={renderItem}
+        getItemType={typeOf}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+      />
+      {opened && <CardDetailSheet {...opened} onClose={() => setOpened(null)} />}
+    </>
+  );
+}
+
+function typeOf(item: ResultItem): string {
+  return item.type;
+}
+
+function isInPanel(item: ResultItem | undefined): boolean {
+  return item !== undefined && item.type !== 'title' && item.type !== 'tiles';
+}

@@ -1,0 +1,75 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CardPicture } from '@/components/cards/CardPicture';
+import { RarityMark } from '@/components/cards/RarityMark';
+import { ManaCost } from '@/components/mana/ManaCost';
+import { RulesText } from '@/components/mana/RulesText';
+import { Tappable } from '@/components/Tappable';
+import { Text } from '@/components/Text';
+import type { Threat } from '@/domain/threats/sections';
+import { useServices } from '@/state/contexts';
+import { cardStrings, speakThreat } from '@/strings/cards';
+import { washOf } from '@/theme/gameColours';
+
+import type { ThreatProps } from './ThreatRow';
+
+export const ThreatTile = memo(function ThreatTile({
+  card,
+  way,
+  width,
+  onOpen,
+}: ThreatProps & { width: number }): ReactNode {
+  const { pictures } = useServices();
+  return (
+    <Tappable
+      label={speakThreat({ card, way })}
+      onPress={() => onOpen({ card, way })}
+      style={{ width }}
+    >
+      <CardPicture
+        url={card.imageUrl}
+        headers={pictures.headers}
+        caption={<Caption card={card} way={way} />}
+      >
+        <TextTile card={card} way={way} />
+      </CardPicture>
+    </Tappable>
+  );
+});
+
+function TextTile({ card, way }: Threat): ReactNode {
+  const footnote = [card.stats, card.isBonus && cardStrings.bonus].filter(Boolean).join(' · ');
+  return (
+    <View className="grow overflow-hidden rounded-xl border border-line bg-panel">
+      <View className="gap-1 p-2" style={{ backgroundColor: washOf(card) }}>
+        <Text size="caption" weight="bold" className="min-h-8">
+          {card.name}
+        </Text>
+        <ManaCost text={way.cost.text} size={16} />
+      </View>
+      <View className="grow gap-1 px-2 py-1.5">
+        <RulesText text={way.gist} size="tiny" numberOfLines={5} className="grow" />
+        {way.condition && <RulesText text={way.condition} size="tiny" tone="trick" />}
+        {footnote !== '' && (
+          <Text size="tiny" weight="semibold">
+            {footnote}
+          </Text>
+        )}
+        <RarityMark rarity={card.rarity} />
+      </View>
+    </View>
+  );
+}
+
+/** What the picture leaves unsaid: which face is meant, at what cost, and under what condition. */
+function Caption({ card, way }: Threat): ReactNode {
+  if (card.otherFaces.length === 0 && !way.condition && way.cost.text === card.manaCost)
+    return null;
+  return (
+    <View className="px-0.5 pt-1">
+      <RulesText text={`${card.name} ${way.cost.text}`} size="caption" weight="semibold" />
+      {way.condition && <RulesText text={way.condition} size="tiny" tone="trick" />}
+    </View>
+  );
+}
