@@ -1,0 +1,13 @@
+const { name, slug, version, scheme, orientation, userInterfaceStyle } =
+  require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  plugins: [['expo-router', { sitemap: false }]],
+  web: { output: 'single' },
+};

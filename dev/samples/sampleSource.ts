@@ -1,0 +1,20 @@
+import type { CardSource } from '@/domain/ports/CardSource';
+
+import { sampleCardRecords, sampleSetRecords } from './sampleRecords';
+
+const PAGE_SIZE = 25;
+
+/** Serves the invented cards in pages, as Scryfall would. */
+export const sampleSource: CardSource = {
+  fetchSets: async () => sampleSetRecords,
+
+  async fetchCards(set, onPage) {
+    const codes = set && [set.code, ...set.bonusSheets.map(({ code }) => code)];
+    const records = sampleCardRecords.filter((record) =>
+      codes ? codes.includes(record.set) : record.legalities.standard === 'legal',
+    );
+    for (let start = 0; start < records.length; start += PAGE_SIZE) {
+      onPage({ records: records.slice(start, start + PAGE_SIZE), total: records.length });
+    }
+  },
+};
