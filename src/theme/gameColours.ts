@@ -16,6 +16,9 @@ export const DISC_COLOURS: Record<ManaType, string> = {
   C: '#D0CAC4',
 };
 
+/** Flexible's wheel has no glyph, so its five colours are stronger than the discs'. */
+export const FLEX_COLOURS = ['#F2DF86', '#6FB1EA', '#6B6175', '#E8704F', '#55B273'];
+
 /** Borders a counter in use. `wash` thins one into a background. */
 export const TINTS: Record<Counter | 'gold', string> = {
   W: '#D2B03F',

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { Text, View, type TextStyle } from 'react-native';
 
-import { COLOURS, typesIn, type Source } from '@/domain/mana/sources';
-import { DISC_COLOURS, GLYPH_COLOUR } from '@/theme/gameColours';
+import { typesIn, type Source } from '@/domain/mana/sources';
+import { DISC_COLOURS, FLEX_COLOURS, GLYPH_COLOUR } from '@/theme/gameColours';
 import { glyphFor } from '@/theme/manaGlyphs';
 import { FONTS } from '@/theme/type';
 
@@ -79,7 +79,7 @@ function Glyph({
 }
 
 function discColours(symbol: string): string[] {
-  if (symbol === 'flex') return COLOURS.map((colour) => DISC_COLOURS[colour]);
+  if (symbol === 'flex') return FLEX_COLOURS;
   return symbol
     .replace('/P', '')
     .split('/')

@@ -1,4 +1,4 @@
-import { isSure, type Card } from '@/domain/cards/card';
+import { isSure, KINDS, type Card } from '@/domain/cards/card';
 import type { Cost } from '@/domain/mana/cost';
 import { affordableWith, canPay, findColouredPayment } from '@/domain/mana/payment';
 import { MANA_TYPES, typesIn } from '@/domain/mana/sources';
@@ -23,7 +23,8 @@ export const HITS_NEEDED = 3;
 /** Depends on the cards alone, so it is done once and not at every turn. */
 export function groupBySignature(cards: Card[]): CostGroup[] {
   const groups = new Map<string, CostGroup>();
-  for (const card of cards) {
+  const worstFirst = KINDS.flatMap((kind) => cards.filter((card) => card.kind === kind));
+  for (const card of worstFirst) {
     for (const { cost } of card.ways.filter(isSure)) {
       const costSignature = signatureOf(cost);
       if (!costSignature) continue;

@@ -23,6 +23,9 @@ const FOLLOWS_ON = /^Then if (that creature|it)\b/;
 const BRINGS_BACK =
   /^(?!When\b)[^.]*\breturn (it|them|that card|those cards|the exiled cards?) to the battlefield/i;
 
+const OPENING_PRONOUN = /^(Then )?(it|they|that creature|those creatures)(?= )/i;
+const TARGET = /\btarget [\w -]*?(creature|permanent)s?( you control| an opponent controls)?/i;
+
 /** What the text does, a sentence at a time. Sentences that need each other stay together. */
 export function effectsOf(text: string): string[] {
   return linesOf(text)
@@ -37,12 +40,19 @@ function isEffect(sentence: string): boolean {
 function joinDependent(sentences: string[]): string[] {
   const effects: string[] = [];
   sentences.forEach((sentence, index) => {
-    const depends = index > 0 && belongTogether(sentences[index - 1], sentence);
-    effects.push(depends ? `${effects.pop()} ${sentence}` : sentence);
+    const previous = sentences[index - 1];
+    if (!previous) effects.push(sentence);
+    else if (belongTogether(previous, sentence)) effects.push(`${effects.pop()} ${sentence}`);
+    else effects.push(withTargetNamed(sentence, previous));
   });
   return effects;
 }
 
 function belongTogether(first: string, second: string): boolean {
   return LEADS_ON.test(first) || FOLLOWS_ON.test(second) || BRINGS_BACK.test(second);
+}
+
+/** "It gains hexproof." becomes "Target creature gains hexproof.", which can stand alone. */
+function withTargetNamed(sentence: string, previous: string): string {
+  return sentence.replace(OPENING_PRONOUN, (pronoun) => TARGET.exec(previous)?.[0] ?? pronoun);
 }

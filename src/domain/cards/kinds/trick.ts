@@ -7,7 +7,7 @@ const GROWTH_KEYWORD =
   /(?<!SELF) (connives|explores|endures)\b|\b(backup|bolster|support) \d|\brole token/;
 const COMBAT_KEYWORD = /(?<!SELF) (gains?|has|have) [^.]*(first strike|double strike|deathtouch)/;
 const SURPRISE_KEYWORD = /(CREATURE|FRIEND) (each )?gains? (flying|reach|trample|lifelink) until/;
-const NEW_BASE_POWER = /\bbase (power|toughness)|(?<!SELF) becomes? an? \d+\/\d+/;
+const NEW_BASE_POWER = /\bbase (power|toughness)(?![^.]*\/0)|(?<!SELF) becomes? an? \d+\/\d+/;
 const MULTIPLY_POWER = /\b(double|triple|switch) [^.]*\bpower/;
 const TAP = /\btap [^.]*CREATURE/;
 

@@ -6,15 +6,19 @@ import { keywordPrices, spelledOutPrices } from './alternativeCosts';
 import { handAbilities } from './handAbilities';
 import { ALTERNATIVE_COST_KEYWORDS, OWN_TIMING_KEYWORDS } from './keywords';
 import { splitPaidModes } from './modes';
+import { splitOwnAbilities } from './ownAbilities';
 import type { Play, Price } from './play';
 import { withReductions } from './reductions';
 import { instantSpeedPrice } from './timing';
 
 /** Every way to play a face at instant speed, in the order in which a row prefers them. */
 export function findWays(face: Face): Way[] {
-  const plays = [
+  const casts = [
     ...instantSpeedSpells(face),
     ...keywordPrices(face.text, OWN_TIMING_KEYWORDS).flatMap((price) => spells(face, price)),
+  ];
+  const plays = [
+    ...casts.flatMap(splitOwnAbilities),
     ...handAbilities(face.text).flatMap((ability) => withReductions(ability, 'ability')),
   ];
   return plays.flatMap((play) => toWays(play, face)).sort(byPreference);

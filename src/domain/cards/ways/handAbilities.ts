@@ -4,7 +4,7 @@ import { costNamedIn, FREE } from '@/domain/mana/cost';
 import type { Play } from './play';
 
 const DISCARD_ABILITY = /^([^:"]*)Discard this card[^:.]*: (.+)/;
-const SORCERY_SPEED = /only as a sorcery/;
+export const SORCERY_SPEED = /only as a sorcery/;
 const CYCLING = /^[\w ]*cycling[ —].+/im;
 const CYCLING_TRIGGER = /^When you cycle (?:or discard )?this card[^,]*, (.+)/m;
 
