@@ -9,6 +9,7 @@ export const environmentStrings = {
     cardCount ? [plural(cardCount, 'instant-speed card')] : [],
   draftAndSealed: 'Draft and sealed',
   search: 'Set name or code',
+  shortSearch: 'Search',
   clearSearch: 'Clear search',
   preview: 'Preview',
   notDownloaded: 'Not downloaded',

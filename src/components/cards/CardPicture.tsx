@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+import { create } from 'zustand';
 
 export const CARD_ASPECT = 488 / 680;
 
@@ -11,21 +11,25 @@ type Props = PropsWithChildren<{
   caption?: ReactNode;
 }>;
 
+/** By address. A card that moves to another cell of the grid must not blink back to text. */
+const useHasLoaded = create<Partial<Record<string, boolean>>>(() => ({}));
+
 /** A card's picture, whole and untouched. Its children stand in until it has loaded. */
 export function CardPicture({ url, headers, caption, children }: Props): ReactNode {
-  // A list recycles this view for other cards, so it remembers which picture it was that loaded.
-  const [loadedUrl, setLoadedUrl] = useState<string>();
-  const isLoaded = loadedUrl === url;
+  const isLoaded = useHasLoaded((hasLoaded) => url !== null && hasLoaded[url]);
+  // The stand-in is painted first, and a new picture is asked for afterwards.
+  const isWanted = useDeferredValue(url, null) === url || isLoaded;
   return (
-    <View className="grow">
-      {url && (
+    <>
+      {url && isWanted && (
         <Image
           source={{ uri: url, headers }}
           recyclingKey={url}
-          cachePolicy="disk"
+          cachePolicy="memory-disk"
           contentFit="contain"
           accessibilityLabel=""
-          onLoad={() => setLoadedUrl(url)}
+          onLoad={() => useHasLoaded.setState({ [url]: true })}
+          onError={() => useHasLoaded.setState({ [url]: false })}
           style={{
             width: '100%',
             aspectRatio: CARD_ASPECT,
@@ -34,6 +38,6 @@ export function CardPicture({ url, headers, caption, children }: Props): ReactNo
         />
       )}
       {isLoaded ? caption : children}
-    </View>
+    </>
   );
 }

@@ -12,8 +12,6 @@ type Props = {
   /** As printed between braces, such as `U`, `2` or `G/U`; or `flex` for any colour. */
   symbol: string;
   size: number;
-  /** Lowers a symbol that stands in text, where it would otherwise sit on the baseline. */
-  drop?: number;
 };
 
 export function symbolOf(source: Source): string {
@@ -21,48 +19,44 @@ export function symbolOf(source: Source): string {
 }
 
 /** Decoration only: whatever holds it speaks the mana. */
-export const ManaSymbol = memo(function ManaSymbol({ symbol, size, drop = 0 }: Props): ReactNode {
+export const ManaSymbol = memo(function ManaSymbol({ symbol, size }: Props): ReactNode {
   const colours = discColours(symbol);
-  const halves = symbol.endsWith('/P') ? [symbol] : symbol.split('/');
-  const disc = {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    backgroundColor: colours[0],
-    transform: [{ translateY: drop }],
-  };
+  if (colours.length === 1) {
+    const disc = {
+      backgroundColor: colours[0],
+      borderRadius: size / 2,
+      overflow: 'hidden',
+    } as const;
+    return <Glyph symbol={symbol} size={size} style={disc} />;
+  }
   return (
-    <View aria-hidden style={disc}>
-      {colours.length > 1 && <Wheel colours={colours} size={size} />}
-      {halves.length > 1
-        ? halves.map((half, index) => (
-            <Glyph
-              key={index}
-              symbol={half}
-              size={size * 0.54}
-              offset={size * (0.05 + 0.36 * index)}
-            />
-          ))
-        : symbol !== 'flex' && <Glyph symbol={symbol} size={size} offset={0} />}
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Wheel colours={colours} size={size} />
+      {symbol !== 'flex' && <HybridGlyphs symbol={symbol} size={size} />}
     </View>
   );
 });
 
+/** A small glyph on each half of the disc, or the one Phyrexian glyph across both. */
+function HybridGlyphs({ symbol, size }: Props): ReactNode {
+  if (symbol.endsWith('/P')) return <Glyph symbol={symbol} size={size} />;
+  return symbol.split('/').map((half, index) => {
+    const offset = size * (index === 0 ? 0.05 : 0.41);
+    return (
+      <Glyph
+        key={index}
+        symbol={half}
+        size={size * 0.54}
+        style={{ position: 'absolute', top: offset, left: offset }}
+      />
+    );
+  });
+}
+
 /** A symbol that the Mana font lacks shows its letters. */
-function Glyph({
-  symbol,
-  size,
-  offset,
-}: {
-  symbol: string;
-  size: number;
-  offset: number;
-}): ReactNode {
+function Glyph({ symbol, size, style }: Props & { style?: TextStyle }): ReactNode {
   const glyph = glyphFor(symbol);
-  const style: TextStyle = {
-    position: 'absolute',
-    top: offset,
-    left: offset,
+  const lettering: TextStyle = {
     width: size,
     lineHeight: size,
     fontFamily: glyph ? FONTS.mana : FONTS.bold,
@@ -72,7 +66,7 @@ function Glyph({
     includeFontPadding: false,
   };
   return (
-    <Text allowFontScaling={false} style={style}>
+    <Text aria-hidden allowFontScaling={false} style={[lettering, style]}>
       {glyph ?? symbol}
     </Text>
   );
@@ -80,8 +74,6 @@ function Glyph({
 
 function discColours(symbol: string): string[] {
   if (symbol === 'flex') return FLEX_COLOURS;
-  return symbol
-    .replace('/P', '')
-    .split('/')
-    .map((half) => DISC_COLOURS[typesIn(half)[0] ?? 'C']);
+  const halves = symbol.replace('/P', '').split('/');
+  return halves.map((half) => DISC_COLOURS[typesIn(half)[0] ?? 'C']);
 }

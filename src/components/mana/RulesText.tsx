@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Text, type StyledTextProps } from '@/components/Text';
 import { useLook } from '@/theme/Look';
@@ -14,7 +15,6 @@ export function RulesText({
   size = 'body',
   ...props
 }: StyledTextProps & { text: string }): ReactNode {
-  const symbolSize = TYPE_SCALE[size].size * useLook().fontScale;
   return (
     <Text size={size} {...props}>
       {/* Splitting on a capture leaves each symbol at an odd index. */}
@@ -24,9 +24,19 @@ export function RulesText({
           index % 2 === 0 ? (
             piece
           ) : (
-            <ManaSymbol key={index} symbol={piece} size={symbolSize} drop={symbolSize * 0.14} />
+            <InlineSymbol key={index} symbol={piece} textSize={TYPE_SCALE[size].size} />
           ),
         )}
     </Text>
+  );
+}
+
+/** A view in text stands on the baseline, so it is lowered to look centred on the line. */
+function InlineSymbol({ symbol, textSize }: { symbol: string; textSize: number }): ReactNode {
+  const size = textSize * useLook().fontScale;
+  return (
+    <View style={{ width: size + 1, height: size, transform: [{ translateY: size * 0.1 }] }}>
+      <ManaSymbol symbol={symbol} size={size} />
+    </View>
   );
 }

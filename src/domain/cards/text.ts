@@ -17,7 +17,8 @@ export function linesOf(text: string): string[] {
  * Lizards". A keyword starts its line, or stands in a list such as "Flash, convoke".
  */
 export function findKeyword(text: string, keyword: string): string | undefined {
-  if (!text.toLowerCase().includes(keyword)) return undefined;
+  // Most cards lack the word altogether. Only its first letter can be a capital.
+  if (!text.includes(keyword.slice(1))) return undefined;
   const start = new RegExp(`^${keyword}($|—| \\{| \\d| for | an? )`, 'i');
   return text
     .split('\n')

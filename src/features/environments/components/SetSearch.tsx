@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { environmentStrings } from '@/strings/environments';
-import { useLook } from '@/theme/Look';
+import { useIsTextLarge, useLook } from '@/theme/Look';
 
 export function SetSearch({
   typed,
@@ -14,12 +14,13 @@ export function SetSearch({
   onType: (text: string) => void;
 }): ReactNode {
   const { palette } = useLook();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row items-center rounded-2xl border border-line pl-3.5">
       <Icon meaning="search" size={18} tone="muted" />
       <TextInput
         aria-label={environmentStrings.search}
-        placeholder={environmentStrings.search}
+        placeholder={isTextLarge ? environmentStrings.shortSearch : environmentStrings.search}
         placeholderTextColor={palette.muted}
         value={typed}
         onChangeText={onType}

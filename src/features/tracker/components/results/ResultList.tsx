@@ -14,10 +14,15 @@ import { SectionHeading } from './SectionHeading';
 import { ThreatRow } from './ThreatRow';
 import { TileRow } from './TileRow';
 
-type Props = { results: Results; header: ReactElement; footer?: ReactElement | null };
+type Props = {
+  results: Results;
+  header: ReactElement;
+  footer?: ReactElement | null;
+  minHeight?: number;
+};
 
 /** The sections, and Card Detail for whichever card is tapped. */
-export function ResultList({ results, header, footer }: Props): ReactNode {
+export function ResultList({ results, header, footer, minHeight }: Props): ReactNode {
   const { items, listRef, toggleFold } = results;
   const [opened, setOpened] = useState<Threat | null>(null);
 
@@ -48,8 +53,10 @@ export function ResultList({ results, header, footer }: Props): ReactNode {
         data={items}
         renderItem={renderItem}
         getItemType={typeOf}
+        keyExtractor={keyOf}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
+        minHeight={minHeight}
       />
       {opened && <CardDetailSheet {...opened} onClose={() => setOpened(null)} />}
     </>
@@ -58,6 +65,13 @@ export function ResultList({ results, header, footer }: Props): ReactNode {
 
 function typeOf(item: ResultItem): string {
   return item.type;
+}
+
+/** A row that is still listed after a tap keeps its cell, and is not drawn again. */
+function keyOf(item: ResultItem, index: number): string {
+  return item.type === 'row'
+    ? `${item.threat.way.kind}:${item.threat.card.id}`
+    : `${item.type}:${index}`;
 }
 
 function isInPanel(item: ResultItem | undefined): boolean {
