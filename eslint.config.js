@@ -2,7 +2,7 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier');
 
-const NEVER_SHIPPED = ['**/dev/**', '**/test/**', '**/scripts/**'];
+const NEVER_SHIPPED = ['~/**', '**/dev/**', '**/test/**', '**/scripts/**'];
 const PLATFORM = ['react-native', 'react-native-*', 'expo', 'expo-*', 'zustand'];
 
 /** Keeps a part of the app from importing the layers above or beside it. */

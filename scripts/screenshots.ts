@@ -7,8 +7,6 @@ import { run } from './lib/run';
 import { serveExport } from './lib/serve';
 import { tour } from './lib/tour';
 
-const SETTLE_MS = 900;
-
 run(async () => {
   const { values } = parseArgs({
     options: {
@@ -34,7 +32,6 @@ run(async () => {
     };
     const page = await openPhone(browser, options, fontScale);
     await tour(page, async (name) => {
-      await page.waitForTimeout(SETTLE_MS);
       await page.screenshot({ path: `${folder}/${name}-${colorScheme}.png` });
     });
   }

@@ -4,7 +4,7 @@ import { importSets } from '@/domain/sets/importSets';
 import { systemClock } from '@/infrastructure/device/clock';
 import { createScryfallSource, userAgentFor } from '@/infrastructure/scryfall/scryfallSource';
 
-import app from '../../app.json';
+import app from '~/app.json';
 import { importFile } from './cardFile';
 
 /** The cards of "standard", of a set code, or of a `.jsonl.gz` file. */

@@ -18,6 +18,8 @@ export async function openPhone(
     document.adoptedStyleSheets = [sheet];
   }, css);
 
+  if (fontScale === 1) return page;
+
   // A browser has no text-size setting to report, so the one in the served bundle is changed.
   await page.route('**/*.js', async (route) => {
     const response = await route.fetch();

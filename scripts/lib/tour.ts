@@ -4,10 +4,17 @@ import { addMana, button, choose, closeSheet, pressDevKey, tap } from './player'
 
 type Visit = (name: string) => Promise<void>;
 
+/** Long enough for a sheet or a scroll to come to rest. */
+const SETTLE_MS = 900;
+
 /** Walks from a clean install through every screen and state, on whatever cards the build has. */
 export async function tour(page: Page, visit: Visit): Promise<void> {
-  for (const leg of [firstLaunch, tracker, turns, environments, settings, trouble])
-    await leg(page, visit);
+  for (const leg of [firstLaunch, tracker, turns, environments, settings, trouble]) {
+    await leg(page, async (name) => {
+      await page.waitForTimeout(SETTLE_MS);
+      await visit(name);
+    });
+  }
 }
 
 async function firstLaunch(page: Page, visit: Visit): Promise<void> {

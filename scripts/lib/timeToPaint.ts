@@ -1,0 +1,54 @@
+import type { Page } from '@playwright/test';
+
+/** Milliseconds to the first frame after an input, and to the frame that shows its new results. */
+export type PaintTimes = { tap: number; results: number };
+
+/** A player's pause between taps, in which the app's background work can finish. */
+const PAUSE_MS = 150;
+/** Results that have not changed by now are the same as before the tap. */
+const PATIENCE_MS = 600;
+
+/** Times from the finger lifting, or the key going down. */
+export async function timeToPaint(page: Page, act: () => Promise<void>): Promise<PaintTimes> {
+  await page.waitForTimeout(PAUSE_MS);
+  const probe = await page.evaluateHandle(() => ({
+    input: new Promise<Event>((resolve) => {
+      addEventListener('pointerup', resolve, { capture: true, once: true });
+      addEventListener('keydown', resolve, { capture: true, once: true });
+    }),
+    // The tally is drawn in the same commit as the rows.
+    tally(): string {
+      return [...document.querySelectorAll('[aria-label*=castable]')]
+        .map((count) => count.ariaLabel)
+        .join();
+    },
+    // A message sent from a frame's callback arrives once that frame has been painted.
+    nextFrame(): Promise<{ at: number; tally: string }> {
+      return new Promise((resolve) =>
+        requestAnimationFrame(() => {
+          const tally = this.tally();
+          const channel = new MessageChannel();
+          channel.port1.onmessage = () => resolve({ at: performance.now(), tally });
+          channel.port2.postMessage(null);
+        }),
+      );
+    },
+  }));
+
+  const watch = await probe.evaluateHandle((screen, patience) => {
+    const before = screen.tally();
+    return {
+      times: screen.input.then(async ({ timeStamp }) => {
+        const first = await screen.nextFrame();
+        let frame = first;
+        while (frame.tally === before && frame.at - timeStamp < patience)
+          frame = await screen.nextFrame();
+        const withResults = frame.tally === before ? first : frame;
+        return { tap: first.at - timeStamp, results: withResults.at - timeStamp };
+      }),
+    };
+  }, PATIENCE_MS);
+
+  await act();
+  return watch.evaluate(({ times }) => times);
+}
