@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconMeaning } from '@/theme/icons';
+import { useIsTextLarge } from '@/theme/Look';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,9 +11,9 @@ type Props = PropsWithChildren<{ picture: ReactNode; title: string; help?: strin
 
 export function EmptyState({ picture, title, help, children }: Props): ReactNode {
   return (
-    <View className="items-center gap-3 px-3 py-8">
+    <View className="items-center gap-3 py-8">
       {picture}
-      <Text size="title" weight="bold" className="text-center">
+      <Text size={useIsTextLarge() ? 'body' : 'title'} weight="bold" className="text-center">
         {title}
       </Text>
       {help && (

@@ -4,7 +4,7 @@ import { TextInput, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { environmentStrings } from '@/strings/environments';
-import { useIsTextLarge, useLook } from '@/theme/Look';
+import { useIsTextLarge } from '@/theme/Look';
 
 export function SetSearch({
   typed,
@@ -13,7 +13,6 @@ export function SetSearch({
   typed: string;
   onType: (text: string) => void;
 }): ReactNode {
-  const { palette } = useLook();
   const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row items-center rounded-2xl border border-line pl-3.5">
@@ -21,14 +20,13 @@ export function SetSearch({
       <TextInput
         aria-label={environmentStrings.search}
         placeholder={isTextLarge ? environmentStrings.shortSearch : environmentStrings.search}
-        placeholderTextColor={palette.muted}
         value={typed}
         onChangeText={onType}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         // No line height: with one, iOS draws a field's text off centre.
-        className="min-h-12 min-w-0 flex-1 rounded-2xl px-2.5 font-regular text-[16px] text-ink"
+        className="min-h-12 min-w-0 flex-1 rounded-2xl px-2.5 font-regular text-[16px] text-ink placeholder:text-muted"
       />
       {typed !== '' && (
         <Tappable
