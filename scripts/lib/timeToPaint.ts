@@ -23,7 +23,7 @@ export async function timeToPaint(page: Page, act: () => Promise<void>): Promise
         .join();
     },
     // A message sent from a frame's callback arrives once that frame has been painted.
-    nextFrame(): Promise<{ at: number; tally: string }> {
+    nextFrame(this: { tally(): string }): Promise<{ at: number; tally: string }> {
       return new Promise((resolve) =>
         requestAnimationFrame(() => {
           const tally = this.tally();
