@@ -35,8 +35,10 @@ export function RulesText({
 function InlineSymbol({ symbol, textSize }: { symbol: string; textSize: number }): ReactNode {
   const size = textSize * useLook().fontScale;
   return (
-    <View style={{ width: size + 1, height: size, transform: [{ translateY: size * 0.1 }] }}>
-      <ManaSymbol symbol={symbol} size={size} />
+    <View style={{ width: size + 1, height: size, transform: [{ translateY: size * 0.14 }] }}>
+      <View className="absolute">
+        <ManaSymbol symbol={symbol} size={size} />
+      </View>
     </View>
   );
 }

@@ -42,13 +42,13 @@ function TextTile({ card, way }: Threat): ReactNode {
   const footnote = [card.stats, card.isBonus && cardStrings.bonus].filter(Boolean).join(' · ');
   return (
     <View className="grow overflow-hidden rounded-xl border border-line bg-panel">
-      <View className="gap-1 p-2" style={{ backgroundColor: washOf(card) }}>
+      <View className="px-2 py-1.5" style={{ backgroundColor: washOf(card) }}>
         <Text size="caption" weight="bold" className="min-h-8">
           {card.name}
         </Text>
         <ManaCost text={way.cost.text} size={16} />
       </View>
-      <View className="grow gap-1 px-2 py-1.5">
+      <View className="grow gap-0.5 px-2 py-1">
         <RulesText text={way.gist} size="tiny" numberOfLines={5} className="grow" />
         {way.condition && <RulesText text={way.condition} size="tiny" tone="trick" />}
         {footnote !== '' && (
