@@ -40,7 +40,7 @@ export function Choice<T extends string>({
             aria-checked={isChosen}
             label={optionLabel}
             onPress={() => onChoose(value)}
-            className={`grow items-center justify-center rounded-[15px] border ${isChosen ? 'border-accent bg-accent/15' : 'border-transparent'}`}
+            className={`${icon ? '' : 'grow'} items-center justify-center rounded-[15px] border ${isChosen ? 'border-accent bg-accent/15' : 'border-transparent'}`}
           >
             {icon ? (
               <Icon meaning={icon} size={18} tone={tone} />

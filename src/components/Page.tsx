@@ -3,27 +3,18 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { commonStrings } from '@/strings/common';
-import { useIsTextLarge } from '@/theme/Look';
 
 import { RoundButton } from './RoundButton';
 import { Screen } from './Screen';
-import { Text } from './Text';
+import { Title } from './Title';
 
 /** A screen above the Tracker, with a title and a way back. */
 export function Page({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
-  const isTextLarge = useIsTextLarge();
   return (
     <Screen>
       <View className="flex-row items-center gap-3 px-3 py-2">
         <RoundButton icon="back" label={commonStrings.back} onPress={leavePage} />
-        <Text
-          role="heading"
-          size={isTextLarge ? 'caption' : 'heading'}
-          weight="bold"
-          className="flex-1"
-        >
-          {title}
-        </Text>
+        <Title text={title} />
       </View>
       {children}
     </Screen>

@@ -3,16 +3,16 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonStrings } from '@/strings/common';
-import { ColourScope, useIsTextLarge } from '@/theme/Look';
+import { ColourScope } from '@/theme/Look';
 
 import { RoundButton } from './RoundButton';
-import { Text } from './Text';
+import { Title } from './Title';
 
 type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 
@@ -25,8 +25,6 @@ const TOP_GAP = 44;
  */
 export function Sheet({ title, onClose, children }: Props): ReactNode {
   const sheet = useRef<BottomSheet>(null);
-  const insets = useSafeAreaInsets();
-  const isTextLarge = useIsTextLarge();
   const slideAway = (): void => sheet.current?.close();
 
   return (
@@ -37,41 +35,49 @@ export function Sheet({ title, onClose, children }: Props): ReactNode {
       aria-label={title}
       onRequestClose={slideAway}
     >
-      {/* On Android a modal is a window of its own, which needs its own gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={slideAway}>
-        <ColourScope>
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            enablePanDownToClose
-            topInset={insets.top + TOP_GAP}
-            backdropComponent={Backdrop}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView>
-              <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 20 }}>
-                <View className="flex-row items-center gap-3">
-                  <Text
-                    role="heading"
-                    size={isTextLarge ? 'small' : 'heading'}
-                    weight="bold"
-                    className="flex-1"
-                  >
-                    {title}
-                  </Text>
-                  <RoundButton icon="close" label={commonStrings.close} onPress={slideAway} />
-                </View>
-                {children}
+      {/* A modal is a window of its own, with its own gestures and insets. */}
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={slideAway}>
+        <SafeAreaProvider>
+          <ColourScope>
+            <SlidingPanel ref={sheet} onClose={onClose}>
+              <View className="flex-row items-center gap-3">
+                <Title text={title} />
+                <RoundButton icon="close" label={commonStrings.close} onPress={slideAway} />
               </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </ColourScope>
+              {children}
+            </SlidingPanel>
+          </ColourScope>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function SlidingPanel({
+  ref,
+  onClose,
+  children,
+}: Omit<Props, 'title'> & { ref: Ref<BottomSheet> }): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheet
+      ref={ref}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      enablePanDownToClose
+      topInset={insets.top + TOP_GAP}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onClose={onClose}
+    >
+      <BottomSheetScrollView>
+        <View className="gap-3 px-4" style={{ paddingBottom: insets.bottom + 20 }}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheet>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import featherFont from '@react-native-vector-icons/feather/fonts/Feather.ttf';
 import manaFont from 'mana-font/fonts/mana.ttf';
 
 import { FONTS } from './type';
@@ -10,4 +11,6 @@ export const FONT_FILES = {
   [FONTS.semibold]: Inter_600SemiBold,
   [FONTS.bold]: Inter_700Bold,
   [FONTS.mana]: manaFont,
+  // Left to load itself, it would arrive after the first frame.
+  Feather: featherFont,
 };

@@ -58,6 +58,7 @@ function Glyph({ symbol, size, style }: Props & { style?: TextStyle }): ReactNod
   const glyph = glyphFor(symbol);
   const lettering: TextStyle = {
     width: size,
+    height: size,
     lineHeight: size,
     fontFamily: glyph ? FONTS.mana : FONTS.bold,
     fontSize: size * (glyph ? 0.74 : 0.5),

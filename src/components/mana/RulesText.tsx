@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Text, type StyledTextProps } from '@/components/Text';
 import { useLook } from '@/theme/Look';
@@ -34,8 +34,10 @@ export function RulesText({
 /** A view in text stands on the baseline, so it is lowered to look centred on the line. */
 function InlineSymbol({ symbol, textSize }: { symbol: string; textSize: number }): ReactNode {
   const size = textSize * useLook().fontScale;
+  // Android scales the room for a view in text by itself.
+  const room = Platform.OS === 'android' ? textSize : size;
   return (
-    <View style={{ width: size + 1, height: size, transform: [{ translateY: size * 0.14 }] }}>
+    <View style={{ width: room + 1, height: room, transform: [{ translateY: size * 0.14 }] }}>
       <View className="absolute">
         <ManaSymbol symbol={symbol} size={size} />
       </View>

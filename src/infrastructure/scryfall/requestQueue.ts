@@ -44,7 +44,10 @@ export function createRequestQueue({
         headers: { 'User-Agent': userAgent, Accept: 'application/json' },
         signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
       });
-      return { status: response.status, headers: response.headers, text: await response.text() };
+      const text = await response.text();
+      // On Android, a body that was cut off by the time-out still resolves, with what had come.
+      if (timeout.aborted) throw new Error('The body timed out.');
+      return { status: response.status, headers: response.headers, text };
     } catch (error) {
       throw new DownloadError({ reason: timeout.aborted ? 'timeout' : 'unreachable' }, error);
     }

@@ -1,10 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Kind } from '@/domain/cards/card';
 import type { Section } from '@/domain/threats/sections';
+import { tallyOverhang } from '@/features/tracker/services/trackerLayout';
 import { shortKindNames } from '@/strings/cards';
 import { trackerStrings } from '@/strings/tracker';
 import { toneOf } from '@/theme/gameColours';
@@ -14,19 +15,21 @@ import { LayoutToggle } from './LayoutToggle';
 type Props = { sections: Section[]; onChoose: (kind: Kind) => void };
 
 export function Tally({ sections, onChoose }: Props): ReactNode {
+  const marginHorizontal = -tallyOverhang(useWindowDimensions());
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-1 py-1">
-      <View className="shrink grow flex-row flex-wrap">
-        {sections.map(({ kind, castable, alsoPossible }) => (
-          <KindCount
-            key={kind}
-            kind={kind}
-            castable={castable.length}
-            possible={alsoPossible.length}
-            onChoose={onChoose}
-          />
-        ))}
-      </View>
+    <View
+      className="flex-row flex-wrap items-center justify-end gap-y-1 py-1"
+      style={{ marginHorizontal }}
+    >
+      {sections.map(({ kind, castable, alsoPossible }) => (
+        <KindCount
+          key={kind}
+          kind={kind}
+          castable={castable.length}
+          possible={alsoPossible.length}
+          onChoose={onChoose}
+        />
+      ))}
       <LayoutToggle />
     </View>
   );

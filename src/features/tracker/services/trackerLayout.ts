@@ -2,13 +2,15 @@ import type { ScaledSize } from 'react-native';
 
 type Window = Pick<ScaledSize, 'width' | 'height' | 'fontScale'>;
 
-export const GUTTER = 12;
+const GUTTER = 12;
 export const COUNTER_GAP = 4;
 export const TILE_GAP = 8;
 
 const MIN_TARGET = 44;
 /** The width of "20" on a counter, at the default text size. */
 const COUNT_WIDTH = 28;
+/** Six counts and the two-part toggle, with its border. */
+const TALLY_WIDTH = 8 * MIN_TARGET + 6;
 const STEPPER_ROW_HEIGHT = 52;
 /** Below this, pinned controls would leave room for fewer than three rows of results. */
 const MIN_HEIGHT_TO_PIN = 700;
@@ -25,6 +27,12 @@ export function stepperColumns({ width, fontScale }: Window, steppers: number): 
     1,
     Math.min(4, steppers, howManyFit(width, 2 * MIN_TARGET * Math.max(1, fontScale))),
   );
+}
+
+/** On a narrow phone the tally reaches into the gutters, if that keeps it on one row. */
+export function tallyOverhang({ width }: Window): number {
+  const needed = (TALLY_WIDTH - (width - 2 * GUTTER)) / 2;
+  return needed > 0 && needed <= GUTTER ? needed : 0;
 }
 
 export function tileColumns({ fontScale }: Window): number {
