@@ -6,11 +6,13 @@ const SWAPS: Record<string, string> = {
   'an opponent was': 'you were',
   "an opponent's": 'your',
   'an opponent': 'you',
+  "your opponents' ": 'your ',
   'your opponents': 'you',
   'attacking you': 'attacking them',
   'targets you': 'targets them',
   'than you': 'than they do',
   'to you': 'to them',
+  // Said of cards and not of a player, so it stays.
   'their owner': 'their owner',
   their: 'your',
   your: 'their',

@@ -6,6 +6,7 @@ import type { ExtraCost } from './card';
 import type { Face } from './face';
 import { capitalise, findKeyword, linesOf, sentencesOf } from './text';
 import { ADDED_COST_KEYWORDS, DEARER_COST_KEYWORDS } from './ways/keywords';
+import { costOfAllModes } from './ways/modes';
 
 const ADDITIONAL_COST = /^As an additional cost to cast this spell,/;
 const SURCHARGE = /this spell (costs \S+ more) to cast/i;
@@ -14,7 +15,9 @@ const SURCHARGE = /this spell (costs \S+ more) to cast/i;
 export function findExtraCosts({ text, cost }: Face): ExtraCost[] {
   if (!cost) return [];
   const added = [...keywordsIn(text, ADDED_COST_KEYWORDS), ...spelledOutCosts(text)];
+  const allModes = costOfAllModes(text, cost);
   return [
+    ...(allModes ? [{ label: 'Every mode at once', total: allModes }] : []),
     ...added.map((wording) => ({ label: toLabel(wording), total: totalWith(cost, wording) })),
     ...keywordsIn(text, DEARER_COST_KEYWORDS).map((wording) => ({
       label: toLabel(wording),

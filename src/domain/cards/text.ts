@@ -17,8 +17,7 @@ export function linesOf(text: string): string[] {
  * Lizards". A keyword starts its line, or stands in a list such as "Flash, convoke".
  */
 export function findKeyword(text: string, keyword: string): string | undefined {
-  // Most cards lack the word altogether. Only its first letter can be a capital.
-  if (!text.includes(keyword.slice(1))) return undefined;
+  if (!text.includes(keyword) && !text.includes(capitalise(keyword))) return undefined;
   const start = new RegExp(`^${keyword}($|—| \\{| \\d| for | an? )`, 'i');
   return text
     .split('\n')

@@ -9,7 +9,8 @@ it.each([
   'Counter up to one target creature spell.',
   'Counter target activated or triggered ability.',
   'Counter target spell if {U} was spent to cast this spell.',
-  'Exile target spell.',
+  'Counter any number of target spells.',
+  'Exile target non-Elf spell.',
   "Return target spell to its owner's hand.",
   'Choose target spell. Its owner puts it on the bottom of their library.',
   'End the turn.',
@@ -20,6 +21,8 @@ it.each([
 it.each([
   'Destroy target nonland permanent.',
   'Exile target artifact or creature.',
+  'Exile target token.',
+  'If you cast this spell during your main phase, destroy target creature.',
   'This spell deals 3 damage to any target.',
   'This spell deals 2 damage to each creature.',
   'This spell deals damage equal to the number of creatures you control to target creature.',
@@ -82,6 +85,7 @@ it.each([
 
 it.each([
   'Deathtouch, hexproof',
+  'During your turn, this creature gets +1/+0 and has first strike.',
   'This creature has hexproof as long as it is untapped.',
   'When this creature enters, it gains first strike until end of turn.',
   'Whenever you gain life, put a +1/+1 counter on Ida.',
@@ -106,10 +110,18 @@ describe('the gist', () => {
     );
   });
 
-  it('is otherwise the first sentence that does something', () => {
+  it('is otherwise the first sentences that do something', () => {
     expect(gistOf("Kicker {2}\nThis spell can't be countered.\nScry 1. Draw a card.")).toBe(
-      'Scry 1.',
+      'Scry 1. Draw a card.',
     );
+  });
+
+  it.each([
+    'Target creature gets -2/-2. If this spell was kicked, it gets -6/-6 instead.',
+    'Put a +1/+1 counter on target creature. It gains indestructible.',
+    'You may sacrifice a land. When you do, destroy target creature.',
+  ])('keeps a neighbouring sentence that matters: %s', (text) => {
+    expect(gistOf(text)).toBe(text);
   });
 
   it('leaves out the card’s own name', () => {

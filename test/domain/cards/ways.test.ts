@@ -73,6 +73,16 @@ describe('a flash permanent’s own ability', () => {
   });
 });
 
+it.each([
+  'Cycling {U}\nWhen you cycle this card, counter target spell.',
+  'Channel — {U}, Discard this card: Counter target spell.',
+])('keeps a flash creature’s ability from hand out of its sure way: %s', (text) => {
+  expect(ways(face('{2}{U}', 'Creature', `Flash\n${text}`))).toEqual([
+    { cost: '{2}{U}', kind: 'flashThreat', condition: null },
+    { cost: '{U}', kind: 'counterspell', condition: expect.any(String) },
+  ]);
+});
+
 describe('an instant’s conditional way', () => {
   // prettier-ignore
   it.each([
@@ -121,6 +131,10 @@ describe('a condition is worded from across the table', () => {
     [
       "If it's not your turn, you may discard a card rather than pay this spell's mana cost.",
       "If it's not their turn and they discard a card",
+    ],
+    [
+      "This spell costs {1} less to cast for each card in your opponents' graveyards.",
+      'Costs {1} less for each card in your graveyards',
     ],
     [
       'Flashback—{1}{U}, Pay 3 life.',

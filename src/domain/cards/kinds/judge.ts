@@ -3,7 +3,7 @@ import type { Kind } from '@/domain/cards/card';
 import { counterspellWordings } from './counterspell';
 import { effectsOf } from './effects';
 import { flashThreatWordings } from './flashThreat';
-import { creatureGist, toGist } from './gist';
+import { creatureGist, gistAt, openingGist } from './gist';
 import { protectionWordings } from './protection';
 import { removalWordings } from './removal';
 import { simplify } from './simplify';
@@ -32,7 +32,7 @@ export function judge(text: string, bringsCreature: boolean): Verdict[] {
     const index = simplified.findIndex((effect) =>
       wordings.some((wording) => wording.test(effect)),
     );
-    return index === -1 ? [] : [{ kind, gist: toGist(effects[index]) }];
+    return index === -1 ? [] : [{ kind, gist: gistAt(effects, index) }];
   });
-  return verdicts.length > 0 ? verdicts : [{ kind: 'other', gist: toGist(effects[0] ?? '') }];
+  return verdicts.length > 0 ? verdicts : [{ kind: 'other', gist: openingGist(effects) }];
 }

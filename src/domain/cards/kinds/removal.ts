@@ -13,7 +13,7 @@ const BOUNCE = /\breturns? ((?!card)[^.])*CREATURE[^.]* to (its|their) owner/;
 const BOUNCE_IT = /\btarget [^.]*CREATURE.*\breturn (it|them) to (its|their) owner/;
 const PUT_IN_LIBRARY = /\b(put|shuffle) ((?!card|counter)[^.])*CREATURE[^.]* librar/;
 const OWNER_PUTS_IN_LIBRARY =
-  /\btarget [^.]*CREATURE((?!card).)* (put|shuffle)s? (it|them) [^.]*librar/;
+  /\btarget [^.]*CREATURE.* (put|shuffle)s? (it|them) [^.]*(their|owner's) librar/;
 const EDICT = /(opponent|player|controller)s? [^.]*sacrifices [^.]*CREATURE/;
 const STEAL = /\b(gain|exchange) control of [^.]*CREATURE/;
 const DISABLING_AURA = /enchanted CREATURE.* (can't attack|can't block|doesn't untap|loses all)/;

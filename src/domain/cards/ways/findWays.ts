@@ -3,7 +3,7 @@ import type { Face } from '@/domain/cards/face';
 import { judge, MATCHING_ORDER } from '@/domain/cards/kinds/judge';
 
 import { keywordPrices, spelledOutPrices } from './alternativeCosts';
-import { handAbilities } from './handAbilities';
+import { handAbilities, textOnceCast } from './handAbilities';
 import { ALTERNATIVE_COST_KEYWORDS, OWN_TIMING_KEYWORDS } from './keywords';
 import { splitPaidModes } from './modes';
 import { splitOwnAbilities } from './ownAbilities';
@@ -37,7 +37,12 @@ function instantSpeedSpells(face: Face): Play[] {
 }
 
 function spells(face: Face, { cost, conditions }: Price): Play[] {
-  return splitPaidModes({ cost, conditions, text: face.text, bringsCreature: face.isCreature });
+  return splitPaidModes({
+    cost,
+    conditions,
+    text: textOnceCast(face.text),
+    bringsCreature: face.isCreature,
+  });
 }
 
 function toWays({ cost, conditions, text, bringsCreature }: Play, face: Face): Way[] {
@@ -46,7 +51,8 @@ function toWays({ cost, conditions, text, bringsCreature }: Play, face: Face): W
     cost,
     kind,
     condition,
-    gist: gist || face.typeLine,
+    // A card whose only text is an ability, or Flash, still needs something to show.
+    gist: gist || judge(face.text, false)[0].gist || face.typeLine,
   }));
 }
 

@@ -7,10 +7,20 @@ const DISCARD_ABILITY = /^([^:"]*)Discard this card[^:.]*: (.+)/;
 export const SORCERY_SPEED = /only as a sorcery/;
 const CYCLING = /^[\w ]*cycling[ —].+/im;
 const CYCLING_TRIGGER = /^When you cycle (?:or discard )?this card[^,]*, (.+)/m;
+const USED_FROM_ELSEWHERE =
+  /^[^:"]*(Discard this card|this card from your)[^:.]*: |^When you cycle /;
 
 /** Abilities that are used from the hand, so that the card is never cast. */
 export function handAbilities(text: string): Play[] {
   return [...linesOf(text).flatMap(discardAbility), ...cyclingTrigger(text)];
+}
+
+/** The text that applies when the card is cast: without abilities used from anywhere else. */
+export function textOnceCast(text: string): string {
+  return text
+    .split('\n')
+    .filter((line) => !USED_FROM_ELSEWHERE.test(line))
+    .join('\n');
 }
 
 function discardAbility(line: string): Play[] {

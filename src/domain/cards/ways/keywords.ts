@@ -24,14 +24,14 @@ export const OWN_TIMING_KEYWORDS = {
 
 /** Can pay for the whole generic part of the cost. */
 export const NO_GENERIC_KEYWORDS = {
-  affinity: 'costs {1} less for each they control',
+  affinity: 'costs {1} less for each one they control',
   delve: 'costs {1} less for each card they exile from their graveyard',
   improvise: 'costs {1} less for each artifact they tap',
 };
 
 /** Can pay for the whole cost. */
 export const NO_MANA_KEYWORDS = {
-  convoke: 'their untapped creatures can pay for it',
+  convoke: 'their untapped creatures can pay for it, each in its own colour',
 };
 
 /** Paid on top of the cost. These give a casting note and no way. */

@@ -1,4 +1,4 @@
-import { costNamedIn, FREE } from '@/domain/mana/cost';
+import { costNamedIn, FREE, type Cost } from '@/domain/mana/cost';
 import { addCosts } from '@/domain/mana/costArithmetic';
 
 import type { Play } from './play';
@@ -19,6 +19,14 @@ export function splitPaidModes(spell: Play): Play[] {
     cost: addCosts(spell.cost, costNamedIn(cost) ?? FREE),
     text: [text, ...sharedLines].join('\n'),
   }));
+}
+
+/** What a Spree card costs with every mode chosen. Null for any other card. */
+export function costOfAllModes(text: string, printed: Cost): Cost | null {
+  const modeCosts = text
+    .split('\n')
+    .flatMap((line) => costNamedIn(SPREE_MODE.exec(line)?.[1] ?? '') ?? []);
+  return modeCosts.length > 1 ? modeCosts.reduce(addCosts, printed) : null;
 }
 
 function matchMode(line: string): RegExpExecArray | null {
