@@ -3,8 +3,8 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const SWITCH_POSITIONS = {
-  downloads: ['normal', 'slow', 'failing', 'offline'],
-  purchases: ['succeed', 'cancel', 'fail'],
+  downloads: ['normal', 'slow', 'failing', 'busy', 'empty', 'offline'],
+  purchases: ['succeed', 'cancel', 'fail', 'no store'],
 } as const;
 
 export type Switches = {

@@ -23,6 +23,14 @@ test('the counters stay put when results and a hint appear', async ({ page }) =>
   expect(await counter(page, 'Blue').boundingBox()).toEqual(before);
 });
 
+test('the results keep their place under another screen', async ({ page }) => {
+  await addMana(page, 'Flexible', 'Flexible', 'Flexible');
+  await tap(page, /^Protection, \d+ castable/);
+  await page.getByRole('heading', { name: /^Protection/ }).hover();
+  await tap(page, 'Settings', 'Back');
+  await expect(page.getByRole('heading', { name: /^Protection/ })).toBeInViewport();
+});
+
 test('the tally scrolls to its section', async ({ page }) => {
   await addMana(page, 'Flexible', 'Flexible', 'Flexible');
   await tap(page, /^Protection, \d+ castable/);

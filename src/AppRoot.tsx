@@ -5,7 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import type { Services } from '@/domain/ports/Services';
-import { ServicesContext } from '@/state/contexts';
+import { ServicesProvider } from '@/features/shell/components/ServicesProvider';
 
 const routes = require.context('./app', true, /\.tsx$/);
 
@@ -14,8 +14,8 @@ void preventAutoHideAsync();
 /** The whole app, over the services that an entry point hands in. */
 export function AppRoot({ services }: { services: Services }): ReactNode {
   return (
-    <ServicesContext value={services}>
+    <ServicesProvider services={services}>
       <ExpoRoot context={routes} />
-    </ServicesContext>
+    </ServicesProvider>
   );
 }

@@ -1,13 +1,19 @@
-import type { Billing, BillingResult, ProductId } from '@/domain/ports/Billing';
+import type { Billing, BillingResult, Product, ProductId } from '@/domain/ports/Billing';
 import type { KeyValueStore } from '@/domain/ports/Storage';
 
 import type { Switches } from '../switches';
 
 export const RECEIPTS_KEY = 'dev.receipts';
 
+const PRODUCTS: Product[] = [
+  { id: 'remove_ads', price: '$2.99' },
+  { id: 'support', price: '$4.99' },
+];
+
 const REFUSALS = {
   cancel: 'The purchase was cancelled.',
   fail: 'The store could not complete this request.',
+  'no store': 'No store is connected.',
 };
 
 /** An app store that keeps its own receipts, and ends each request as `decide` says. */
@@ -26,10 +32,7 @@ export function createFakeBilling(
   }
 
   return {
-    getProducts: async () => [
-      { id: 'remove_ads', price: '$2.99' },
-      { id: 'support', price: '$4.99' },
-    ],
+    getProducts: async () => ((await decide()) === 'no store' ? [] : PRODUCTS),
     purchase: (id) => transact([id]),
     restore: () => transact([]),
   };

@@ -5,6 +5,7 @@ import type { Clock, Network } from '@/domain/ports/Device';
 import { switches } from '../switches';
 
 const SLOW_PAGE_MS = 2500;
+const BUSY_MS = 6000;
 
 /** The network, which is also offline while the dev panel says so. */
 export function switchedNetwork(network: Network): Network {
@@ -26,12 +27,14 @@ export function switchedNetwork(network: Network): Network {
   };
 }
 
-/** A card source that is slow or fails while the dev panel says so. */
+/** A card source that is slow, fails or finds nothing while the dev panel says so. */
 export function switchedSource(source: CardSource, clock: Clock): CardSource {
   async function obeySwitch(signal?: AbortSignal): Promise<void> {
     if (switches.getState().downloads === 'slow') await clock.sleep(SLOW_PAGE_MS);
     const { downloads } = switches.getState();
     if (downloads === 'failing') throw new DownloadError({ reason: 'refused', status: 500 });
+    if (downloads === 'busy')
+      throw new DownloadError({ reason: 'rateLimited', retryAt: clock.now() + BUSY_MS });
     if (downloads === 'offline' || signal?.aborted)
       throw new DownloadError({ reason: 'unreachable' });
   }
@@ -44,6 +47,7 @@ export function switchedSource(source: CardSource, clock: Clock): CardSource {
 
     async fetchCards(set, onPage, signal) {
       await obeySwitch(signal);
+      if (switches.getState().downloads === 'empty') return;
       if (switches.getState().downloads !== 'slow') return source.fetchCards(set, onPage, signal);
 
       const pages: CardPage[] = [];

@@ -4,6 +4,8 @@ import { TYPE_SCALE } from '@/theme/type';
 
 export const PHONE = { width: 390, height: 844 };
 
+const FONT_SCALE = 'fontScale:1,height';
+
 /** A page that shows the app alone, without the dev panel, at a system text size. */
 export async function openPhone(
   browser: Browser,
@@ -23,10 +25,10 @@ export async function openPhone(
   // A browser has no text-size setting to report, so the one in the served bundle is changed.
   await page.route('**/*.js', async (route) => {
     const response = await route.fetch();
-    const body = (await response.text()).replaceAll(
-      'fontScale:1,height',
-      `fontScale:${fontScale},height`,
-    );
+    const bundle = await response.text();
+    if (!bundle.includes(FONT_SCALE))
+      throw new Error('The bundle no longer sets its text size as expected.');
+    const body = bundle.replaceAll(FONT_SCALE, `fontScale:${fontScale},height`);
     await route.fulfill({ response, body });
   });
   return page;

@@ -38,3 +38,18 @@ export async function pressDevKey(page: Page, key: string): Promise<void> {
   await panel.getByText(key, { exact: true }).dispatchEvent('click');
   await panel.getByLabel('Dev panel').dispatchEvent('click');
 }
+
+/** Stores 500 turns, every other one with 20 of each colour, for the next launch to open. */
+export async function storeLongGame(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    const stored = JSON.parse(localStorage['holdup.session']);
+    const [first] = stored.data.turns;
+    const fullPool = { ...first.pool, W: 20, U: 20, B: 20, R: 20, G: 20, C: 20, flex: 20 };
+    stored.data.turns = Array.from({ length: 500 }, (_, index) => ({
+      ...first,
+      turnNumber: index + 1,
+      pool: index % 2 === 1 ? fullPool : first.pool,
+    }));
+    localStorage['holdup.session'] = JSON.stringify(stored);
+  });
+}

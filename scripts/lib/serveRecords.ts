@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { inPages } from './benchData';
+import { inChunksOf } from '@/domain/chunks';
+
 import { serve, type LocalServer } from './serve';
 
 /** About as many as Scryfall has on offer. */
@@ -17,7 +18,7 @@ export function serveRecords(records: unknown[], port: number): Promise<LocalSer
   const origin = `http://127.0.0.1:${port}`;
   const picture = readFileSync('src/assets/logo.png');
   // Large pages, since ten times Standard would pass the client's limit of 40.
-  const pages = inPages(records, 1000);
+  const pages = inChunksOf(1000, records);
 
   return serve((request, response) => {
     const url = new URL(request.url ?? '/', origin);

@@ -7,10 +7,13 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
-  solid: { box: 'min-h-12 rounded-2xl bg-accent', tone: 'canvas' },
-  tonal: { box: 'rounded-xl bg-accent/15', tone: 'accent' },
-  danger: { box: 'min-h-12 rounded-2xl border border-line', tone: 'removal' },
+  solid: { shape: 'min-h-12 rounded-2xl', fill: 'bg-accent', tone: 'canvas' },
+  tonal: { shape: 'rounded-xl', fill: 'bg-accent/15', tone: 'accent' },
+  danger: { shape: 'min-h-12 rounded-2xl border border-line', fill: '', tone: 'removal' },
 } as const;
+
+/** Grey and not faded, since its label may be a countdown that has to be read. */
+const DISABLED = { fill: 'bg-muted/15', tone: 'muted' } as const;
 
 type Props = {
   label: string;
@@ -31,11 +34,11 @@ export function Button({
   className = '',
   ...props
 }: Props): ReactNode {
-  const { box, tone } = LOOKS[look];
+  const { fill, tone } = props.disabled ? DISABLED : LOOKS[look];
   return (
     <Tappable
       label={label}
-      className={`flex-row items-center justify-center gap-1.5 px-3.5 py-2 ${box} ${className}`}
+      className={`flex-row items-center justify-center gap-1.5 px-3.5 py-2 ${LOOKS[look].shape} ${fill} ${className}`}
       {...props}
     >
       <Text weight="semibold" tone={tone} className="shrink text-center">

@@ -1,12 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-export function inRowsOf<T>(length: number, items: readonly T[]): T[][] {
-  const rowCount = Math.ceil(items.length / length);
-  return Array.from({ length: rowCount }, (_, row) =>
-    items.slice(row * length, (row + 1) * length),
-  );
-}
+import { inChunksOf } from '@/domain/chunks';
 
 type Props = { count: number; gap: number; children: ReactNode[] };
 
@@ -14,7 +9,7 @@ type Props = { count: number; gap: number; children: ReactNode[] };
 export function Columns({ count, gap, children }: Props): ReactNode {
   return (
     <View style={{ gap }}>
-      {inRowsOf(count, children).map((cells, row) => (
+      {inChunksOf(count, children).map((cells, row) => (
         <View key={row} className="flex-row" style={{ gap }}>
           {Array.from({ length: count }, (_, column) => (
             <View key={column} className="flex-1">

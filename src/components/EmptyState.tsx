@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { IconMeaning } from '@/theme/icons';
 import { useIsTextLarge } from '@/theme/Look';
@@ -17,12 +17,21 @@ export function EmptyState({ picture, title, help, children }: Props): ReactNode
         {title}
       </Text>
       {help && (
-        <Text tone="muted" className="text-center">
+        <Text tone="muted" className="max-w-[336px] text-center">
           {help}
         </Text>
       )}
       {children}
     </View>
+  );
+}
+
+/** An empty state that is all there is on a page. */
+export function EmptyPage(props: Props): ReactNode {
+  return (
+    <ScrollView contentContainerClassName="grow justify-center px-3 pb-24">
+      <EmptyState {...props} />
+    </ScrollView>
   );
 }
 

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
 
-type Props<T> = FlashListProps<T> & {
+type Props<T> = Omit<FlashListProps<T>, 'onScroll'> & {
   ref?: Ref<FlashListRef<T>>;
   /** Of the content, however few rows there are. */
   minHeight?: number;

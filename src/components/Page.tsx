@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { commonStrings } from '@/strings/common';
 
+import { leavePage } from './leavePage';
 import { RoundButton } from './RoundButton';
 import { Screen } from './Screen';
 import { Title } from './Title';
@@ -19,10 +19,4 @@ export function Page({ title, children }: PropsWithChildren<{ title: string }>):
       {children}
     </Screen>
   );
-}
-
-/** A page that a link opened has nothing under it. */
-export function leavePage(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }

@@ -20,7 +20,7 @@ export const Pill = memo(function Pill({ text, tone }: { text: string; tone: Ton
       size="tiny"
       weight="semibold"
       tone={tone}
-      className={`overflow-hidden rounded-[10px] px-2 py-0.5 ${GROUNDS[tone]}`}
+      className={`max-w-full shrink-0 overflow-hidden rounded-[10px] px-2 py-0.5 ${GROUNDS[tone]}`}
     >
       {text}
     </Text>

@@ -12,7 +12,7 @@ export function Tappable({ label, className = '', ...props }: Props): ReactNode 
     <Pressable
       role="button"
       aria-label={label}
-      className={`min-h-11 min-w-11 active:opacity-60 ${props.disabled ? 'opacity-40' : ''} ${className}`}
+      className={`min-h-11 min-w-11 active:opacity-60 ${className}`}
       {...props}
     />
   );

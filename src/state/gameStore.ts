@@ -35,10 +35,8 @@ export async function openGameStore(
   keyValues: KeyValueStore,
   saver: Saver,
 ): Promise<StoreApi<Game>> {
-  const [counters, session] = await Promise.all([
-    countersFormat.decode(keyValues.getItem(COUNTERS_KEY)),
-    sessionFormat.decode(keyValues.getItem(SESSION_KEY)),
-  ]);
+  const counters = countersFormat.decode(await keyValues.getItem(COUNTERS_KEY));
+  const session = sessionFormat.decode(await keyValues.getItem(SESSION_KEY));
   const store = createStore<Game>(() => ({ ...NEW_GAME, ...counters, session }));
 
   store.subscribe((game, before) => {

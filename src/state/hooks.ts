@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import type { Card } from '@/domain/cards/card';
 import type { Game } from '@/domain/session/game';
 import { activeTurns, type TurnSnapshot } from '@/domain/session/session';
+import type { Progress } from '@/domain/sets/cardDownload';
 import { keyOf, type Environment } from '@/domain/sets/environment';
 
 import { useStores } from './contexts';
@@ -26,6 +27,13 @@ export function useLibrary<T>(select: (library: LibraryState) => T): T {
 
 export function useActivity<T>(select: (activity: Activity) => T): T {
   return useStore(useStores().updater.activity, select);
+}
+
+/** Null unless this environment's cards are on their way. */
+export function useProgressOf(environment: Environment): Progress | null {
+  return useActivity(({ download }) =>
+    download && keyOf(download.environment) === keyOf(environment) ? download : null,
+  );
 }
 
 export function useIsOnline(): boolean {

@@ -35,7 +35,7 @@ export async function openSettingsStore(
   keyValues: KeyValueStore,
   saver: Saver,
 ): Promise<StoreApi<Settings>> {
-  const stored = await format.decode(keyValues.getItem(KEY));
+  const stored = format.decode(await keyValues.getItem(KEY));
   const store = createStore<Settings>(() => stored ?? DEFAULTS);
   store.subscribe((settings) => saver.save(KEY, format.encode(settings)));
   return store;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-export type StoredFormat<T> = {
+import { parseJson } from '@/domain/json';
+
+type StoredFormat<T> = {
   encode(value: T): string;
-  /** Null if the text is missing, cannot be read, or is not in this format. */
-  decode(text: Promise<string | null>): Promise<T | null>;
+  /** Null if the text is missing, or is not in this format. */
+  decode(text: string | null): T | null;
 };
 
 type Replacer = (key: string, value: unknown) => unknown;
@@ -17,12 +19,9 @@ export function storedFormat<T>(
   const envelope = z.object({ version: z.literal(version), data: z.unknown() });
   return {
     encode: (value) => JSON.stringify({ version, data: value }, replacer),
-    async decode(text) {
-      try {
-        return schema.parse(envelope.parse(JSON.parse((await text) ?? '')).data);
-      } catch {
-        return null;
-      }
+    decode(text) {
+      const stored = envelope.safeParse(parseJson(text ?? ''));
+      return stored.success ? (schema.safeParse(stored.data.data).data ?? null) : null;
     },
   };
 }

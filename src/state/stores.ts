@@ -13,16 +13,18 @@ export type Stores = {
   settings: StoreApi<Settings>;
   game: StoreApi<Game>;
   connection: StoreApi<{ online: boolean }>;
+  /** By address, so that a card that moves across the grid does not blink back to text. */
+  loadedPictures: StoreApi<Partial<Record<string, boolean>>>;
   saver: Saver;
   library: Library;
   updater: Updater;
 };
 
-/** Reads all that the first screen needs, so that it is drawn once and right. Uses no network. */
+/**
+ * Reads all that the first screen needs, without the network. A garbled value starts afresh, but
+ * storage that will not answer rejects: starting afresh would overwrite what may still be whole.
+ */
 export async function openStores(services: Services): Promise<Stores> {
-  const connection = createStore(() => ({ online: true }));
-  services.network.watch((online) => connection.setState({ online }));
-
   const saver = createSaver(services.keyValues);
   const [settings, game, library] = await Promise.all([
     openSettingsStore(services.keyValues, saver),
@@ -31,9 +33,12 @@ export async function openStores(services: Services): Promise<Stores> {
   ]);
   await library.open(settings.getState().environment);
 
+  const connection = createStore(() => ({ online: true }));
+  services.network.watch((online) => connection.setState({ online }));
   const updater = createUpdater(library, {
     ...services,
     isOnline: () => connection.getState().online,
   });
-  return { settings, game, connection, saver, library, updater };
+  const loadedPictures = createStore(() => ({}));
+  return { settings, game, connection, loadedPictures, saver, library, updater };
 }

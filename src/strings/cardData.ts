@@ -11,7 +11,7 @@ export const cardDataStrings = {
   retryIn: (seconds: number): string => `Retry in ${seconds} s`,
 
   missing: (name: string): string => `${name} needs downloading again.`,
-  missingHelp: 'Its cards are missing or damaged on this phone. Your game is untouched.',
+  missingHelp: 'The cards are missing or damaged on this phone. Your game is untouched.',
   connectOnce: 'Connect once to download card data',
 
   title: 'Card data',
@@ -24,6 +24,7 @@ export const cardDataStrings = {
     const size = bytes < 1e6 ? `${Math.ceil(bytes / 1e3)} kB` : `${(bytes / 1e6).toFixed(1)} MB`;
     return `${listOf(parts)} · ${size}`;
   },
+  incomplete: 'Some cards are missing',
   updateNow: 'Update now',
   checkingSets: 'Checking for new sets',
   updated: 'Everything is up to date.',

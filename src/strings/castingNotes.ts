@@ -17,7 +17,7 @@ const MODE_RULES = {
 export function describeNote(note: CastingNote): string {
   switch (note.about) {
     case 'shownWay':
-      return shownWay(note.way, note.affordable);
+      return shownWay(note.way, note.affordable, note.isPrintedCost);
     case 'colours':
       return colours(note.symbols, note.generic);
     case 'cover':
@@ -35,8 +35,14 @@ export function describeNote(note: CastingNote): string {
   }
 }
 
-function shownWay({ cost, condition }: Way, affordable: boolean): string {
-  const caveat = condition ? ` ${condition}.` : '';
+function shownWay(
+  { cost, condition, gist }: Way,
+  affordable: boolean,
+  isPrintedCost: boolean,
+): string {
+  // A sure way that costs more than is printed is a mode or an ability, so say which.
+  const mode = isPrintedCost ? '' : ` ${gist}`;
+  const caveat = condition ? ` ${condition}.` : mode;
   if (!affordable) return `The mana open now can’t pay ${cost.text}.${caveat}`;
   return `${condition ? 'Possible' : 'Castable'} now for ${cost.text}.${caveat}`;
 }
@@ -74,15 +80,13 @@ function phyrexian(symbols: string[], leastLife: number): string {
 }
 
 function otherWay({ kind, cost, condition, gist }: Way, affordable: boolean): string {
-  return `${kindNames[kind]} for ${cost.text}: ${verdict(affordable)}. ${condition ? `${condition}.` : gist}`;
+  return `${kind === 'other' ? 'Another way' : kindNames[kind]} for ${cost.text}, ${verdict(affordable)}. ${condition ? `${condition}.` : gist}`;
 }
 
 function extraCost({ label, total }: ExtraCost, affordable: boolean): string {
-  return total
-    ? `${label}. That mana makes it ${total.text}: ${verdict(affordable)}.`
-    : `${label}.`;
+  return total ? `${label}. That is ${total.text} in all, ${verdict(affordable)}.` : `${label}.`;
 }
 
 function verdict(affordable: boolean): string {
-  return affordable ? 'affordable now' : 'not with this mana';
+  return affordable ? 'which they can pay' : 'which they can’t pay';
 }

@@ -10,7 +10,7 @@ export function describeFailure(failure: Failure): string {
     case 'timeout':
       return 'Scryfall took too long to answer. Try a stronger connection.';
     case 'rateLimited':
-      return 'Scryfall is busy and asked us to wait.';
+      return 'Scryfall is busy and asked us to wait a minute or so.';
     case 'refused':
       return `Scryfall had a problem (error ${failure.status}). Try again in a little while.`;
     case 'signInPage':
@@ -24,7 +24,7 @@ export function describeFailure(failure: Failure): string {
     case 'noCards':
       return 'Scryfall sent no cards. Try again later.';
     case 'corrupt':
-      return `${failure.skipped} of ${failure.total} records were damaged, too many to trust the rest. Try again later.`;
+      return `${failure.skipped} of ${failure.total} records were damaged or missing, too many to trust the rest. Try again later.`;
     case 'storage':
       return 'Couldn’t save the cards. Free up some space on your phone.';
   }

@@ -2,14 +2,16 @@ import type { PatternHint } from '@/domain/session/pattern';
 
 import { listOf } from './format';
 
-const NAMES_SHOWN = 2;
+/** In letters, on the banner's one line. */
+const ROOM_FOR_NAMES = 28;
 
 export const patternStrings = {
   sentence: ({ costSignature, hits, window }: PatternHint): string =>
     `Could cast ${costSignature} on ${hits} of the last ${window} turns.`,
   cards({ cards }: PatternHint): string {
-    const names = cards.slice(0, NAMES_SHOWN).map(({ name }) => name);
-    const others = cards.length - names.length;
+    const firstTwo = [...cards].slice(0, 2).map(({ name }) => name);
+    const names = firstTwo.join('').length > ROOM_FOR_NAMES ? firstTwo.slice(0, 1) : firstTwo;
+    const others = cards.size - names.length;
     return listOf(others > 0 ? [...names, `${others} more`] : names);
   },
   bannerHint: 'Lists the cards they could be holding',

@@ -26,6 +26,7 @@ export const purchaseStrings = {
   nothingToRestore: 'No earlier purchases were found.',
   waiting: 'Waiting for the store…',
   unavailable: 'Purchases aren’t available right now.',
+  tryAgain: 'Try again',
   unreachable: 'Couldn’t reach the store. Try again.',
 
   ad: 'Ad',

@@ -2,6 +2,7 @@ import type { Kind } from '@/domain/cards/card';
 import type { Source } from '@/domain/mana/sources';
 
 import { kindNames } from './cards';
+import { plural } from './format';
 import { sourceName } from './mana';
 
 export const trackerStrings = {
@@ -34,8 +35,12 @@ export const trackerStrings = {
   begin: 'Tap in open mana to begin.',
   beginHelp:
     'Count your opponent’s untapped lands.\nTreasures go under Flexible, the last counter.\nPress Next Turn once a round.',
+  showFree: 'Tapped out? See what needs no mana',
+  hideFree: 'Hide what needs no mana',
   nothingCastable: 'Nothing castable with this mana.',
   nothingCastableHelp: 'Cards already on the table can still have abilities.',
+  previewSoFar: (count: number): string =>
+    `Preview: ${plural(count, 'card')} so far, and there may be more.`,
   emptyPreview: 'No instants have been previewed yet.',
   emptySetHelp: 'Holdup looks for new cards each day that you open it online.',
   emptySet: 'No instant-speed cards were found in this set.',

@@ -13,7 +13,7 @@ const light = {
 };
 
 export type Palette = typeof light;
-export type ColourToken = keyof Palette;
+type ColourToken = keyof Palette;
 
 const dark: Palette = {
   canvas: '#0D1020',

@@ -27,7 +27,13 @@ describe('check 12: in dark mode at the largest text', () => {
     ]);
   });
 
-  it('every counter can be scrolled to', () => {
+  it('a count is drawn in the dark theme’s ink', () => {
+    expect(within(screen.getByLabelText('Blue, 2')).getByText('2')).toHaveStyle({
+      color: 'rgba(238, 240, 250, 1)',
+    });
+  });
+
+  it('every counter scrolls with the screen', () => {
     const scrolling = within(screen.UNSAFE_getByType(ScrollView));
     expect(scrolling.getAllByRole('button', { name: /^Remove one / })).toHaveLength(7);
   });

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { Failure } from '@/domain/failure';
+import { DownloadError, type Failure } from '@/domain/failure';
 import { addMana, button, launch, listedNames, screen, tap, wait } from '~/test/support/app';
 import { HOUR, setUpPhone, type Phone } from '~/test/support/phone';
 
@@ -24,6 +24,15 @@ describe('"Update now"', () => {
     expect(
       screen.getByRole('progressbar', { name: 'Downloading Standard' }),
     ).toHaveAccessibilityValue({ now: 33 });
+  });
+
+  it('reports a failure that came while the player was away', async () => {
+    let fail = (_: Error) => {};
+    phone.cardSource.fetchCards.mockReturnValueOnce(new Promise((_, reject) => (fail = reject)));
+    await tap('Update now', 'Back');
+    fail(new DownloadError({ reason: 'timeout' }));
+    await tap('Settings');
+    expect(button('Retry')).toBeEnabled();
   });
 
   it('says when it has finished', async () => {

@@ -47,6 +47,16 @@ describe('the picker', () => {
     expect(button(/^Vaël/)).toBeEnabled();
   });
 
+  it('puts downloaded sets first when offline', () => {
+    act(() => phone.setOnline(false));
+    expect(setNames()[0]).toBe("Vaël's Deep");
+  });
+
+  it('leads to a warning that a preview is incomplete', async () => {
+    await tap(/^The Glass Meridian/);
+    expect(screen.getByText(/^Preview: 7 cards so far/)).toBeOnTheScreen();
+  });
+
   it('shows a download’s progress on its row', async () => {
     phone.holdNextDownload();
     await tap(/^Emberfall Crossing/);

@@ -1,5 +1,5 @@
 import { act, button, launch, screen, tap, wait } from '~/test/support/app';
-import { newPhone, type Phone } from '~/test/support/phone';
+import { newPhone, setUpPhone, type Phone } from '~/test/support/phone';
 
 let phone: Phone;
 beforeEach(() => {
@@ -50,4 +50,12 @@ it('starts by itself when the phone comes online', async () => {
   act(() => phone.setOnline(true));
   await wait();
   expect(screen.getByText(/Cards are ready/)).toBeOnTheScreen();
+});
+
+it('says why it is back when the only card file is lost', async () => {
+  phone = await setUpPhone();
+  phone.files.clear();
+  phone.setOnline(false);
+  await launch(phone);
+  expect(screen.getByText(/missing or damaged/)).toBeOnTheScreen();
 });

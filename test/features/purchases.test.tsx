@@ -36,11 +36,12 @@ describe('with a store', () => {
   });
 
   it('a double tap buys once', async () => {
+    const purchase = jest.spyOn(phone.services.billing, 'purchase');
     const buy = button(REMOVE_ADS);
     fireEvent.press(buy);
     fireEvent.press(buy);
     await wait();
-    expect(phone.storeDecides).toHaveBeenCalledTimes(1);
+    expect(purchase).toHaveBeenCalledTimes(1);
   });
 
   it('Support gets a thank-you', async () => {
@@ -60,6 +61,14 @@ describe('with a store', () => {
     expect(screen.getByText('No earlier purchases were found.')).toBeOnTheScreen();
     expect(screen.getByText('Purchased')).toBeOnTheScreen();
   });
+});
+
+it('offers another try when the store cannot list its products', async () => {
+  const phone = await setUpPhone();
+  phone.storeDecides.mockRejectedValueOnce(new Error('Offline'));
+  await launch(phone, { url: '/settings' });
+  await tap('Try again');
+  expect(button(REMOVE_ADS)).toBeEnabled();
 });
 
 describe('with no store connected', () => {

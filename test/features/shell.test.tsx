@@ -6,6 +6,16 @@ it('lands an unknown link on the Tracker', async () => {
   expect(button('Next Turn')).toBeOnTheScreen();
 });
 
+it('loses nothing when storage fails to answer once', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const phone = await setUpPhone();
+  jest.spyOn(phone.services.keyValues, 'getItem').mockRejectedValueOnce(new Error('Busy'));
+  await launch(phone);
+  await tap('Back to the Tracker');
+  quiet.mockRestore();
+  expect(button('Next Turn')).toBeOnTheScreen();
+});
+
 describe('when a screen crashes', () => {
   beforeEach(async () => {
     const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
@@ -27,5 +37,6 @@ describe('when a screen crashes', () => {
   it('leads back to the game as it was', async () => {
     await tap('Back to the Tracker');
     expect(button('Blue, 1')).toBeOnTheScreen();
+    expect(button('Undo')).toBeEnabled();
   });
 });

@@ -5,7 +5,9 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 
-import { face, pool, record } from '~/test/support/builders';
+import { EMPTY_POOL } from '@/domain/mana/pool';
+import { parsePool } from '~/scripts/lib/parsePool';
+import { face, record } from '~/test/support/builders';
 import { startScryfall, status } from '~/test/support/fakeScryfall';
 
 const folder = mkdtempSync(join(tmpdir(), 'holdup-'));
@@ -61,10 +63,10 @@ it('names a file that it cannot read', async () => {
 
 describe('--mana', () => {
   it('is read as people type it', () => {
-    expect(pool(' w,  uw {G} FLEX ')).toEqual(pool('W WU G flex'));
+    expect(parsePool(' w,  uw {G} FLEX ')).toEqual({ ...EMPTY_POOL, W: 1, WU: 1, G: 1, flex: 1 });
   });
 
   it('names a word that is no source', () => {
-    expect(() => pool('W purple')).toThrow('"purple" is not a source');
+    expect(() => parsePool('W purple')).toThrow('"purple" is not a source');
   });
 });

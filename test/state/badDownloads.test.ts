@@ -1,6 +1,7 @@
 import { adjust } from '@/domain/session/game';
+import { STANDARD } from '@/domain/sets/environment';
 import { summarise } from '@/state/library/selectors';
-import { openStores } from '@/state/stores';
+import { openStores, type Stores } from '@/state/stores';
 import {
   altered,
   broken,
@@ -41,18 +42,28 @@ async function midGame(setCodes: string[] = []) {
   return { scryfall, phone, ...stores };
 }
 
+function cardsAndPool({ library, game }: Stores) {
+  return { cards: library.store.getState().opened, pool: game.getState().pool };
+}
+
 describe.each([1, 2])('on page %i of an update', (page) => {
-  it.each(FAULTS)('%s fails as "%s" and loses nothing', async (_, reason, fault) => {
-    const { scryfall, phone, library, game, updater } = await midGame();
-    const { opened } = library.store.getState();
-    scryfall.faults.set(page, fault);
+  describe.each(FAULTS)('%s', (_, reason, fault) => {
+    it(`fails as "${reason}"`, async () => {
+      const { scryfall, updater } = await midGame();
+      scryfall.faults.set(page, fault);
+      await expect(updater.updateEverything()).rejects.toMatchObject({ failure: { reason } });
+    });
 
-    await expect(updater.updateEverything()).rejects.toMatchObject({ failure: { reason } });
-
-    const relaunched = await openStores(phone.services);
-    expect(library.store.getState().opened).toBe(opened);
-    expect(relaunched.library.store.getState().opened).toEqual(opened);
-    expect(relaunched.game.getState().pool).toEqual(game.getState().pool);
+    it('leaves the cards and the game as they were', async () => {
+      const { scryfall, phone, ...stores } = await midGame();
+      const before = cardsAndPool(stores);
+      scryfall.faults.set(page, fault);
+      await Promise.allSettled([stores.updater.updateEverything()]);
+      expect([stores, await openStores(phone.services)].map(cardsAndPool)).toEqual([
+        before,
+        before,
+      ]);
+    });
   });
 
   it('4% corrupt records are skipped and counted', async () => {
@@ -60,7 +71,7 @@ describe.each([1, 2])('on page %i of an update', (page) => {
     scryfall.faults.set(page, broken(4));
     await updater.updateEverything();
     expect(library.store.getState().opened.standard).toHaveLength(96);
-    expect(summarise(library.store.getState()).skipped).toBe(4);
+    expect(summarise(library.store.getState(), STANDARD).skipped).toBe(4);
   });
 
   it('records with only the new image keys keep their pictures', async () => {
@@ -75,6 +86,15 @@ describe.each([1, 2])('on page %i of an update', (page) => {
       library.store.getState().opened.standard?.filter(({ imageUrl }) => imageUrl),
     ).toHaveLength(50);
   });
+});
+
+it('rejects a download that ends well short of its total', async () => {
+  const { scryfall, updater } = await midGame();
+  scryfall.faults.set(
+    1,
+    altered(() => ({ has_more: false })),
+  );
+  await expect(updater.updateEverything()).rejects.toThrow('corrupt');
 });
 
 it('stops paging that never ends at 40 pages', async () => {

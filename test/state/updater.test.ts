@@ -25,6 +25,12 @@ describe('"Update now"', () => {
     expect(downloads()).toEqual(['set list', 'standard', 'vae']);
   });
 
+  it('goes on to the other environments when one is refused its cards', async () => {
+    phone.failNextDownload({ reason: 'noCards' });
+    await expect(updater.updateEverything()).rejects.toThrow('noCards');
+    expect(downloads()).toContain('vae');
+  });
+
   it('fails at once offline', async () => {
     phone.setOnline(false);
     await expect(updater.updateEverything()).rejects.toThrow('offline');

@@ -2,7 +2,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { Dimensions, Modal } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
-import { ServicesContext } from '@/state/contexts';
+import { ServicesProvider } from '@/features/shell/components/ServicesProvider';
 
 import { setUpPhone, type Phone } from './phone';
 
@@ -20,7 +20,9 @@ export async function launch(phone: Phone, { url = '/', fontScale = 1, width = 3
 
   renderRouter('./src/app', {
     initialUrl: url,
-    wrapper: ({ children }) => <ServicesContext value={phone.services}>{children}</ServicesContext>,
+    wrapper: ({ children }) => (
+      <ServicesProvider services={phone.services}>{children}</ServicesProvider>
+    ),
   });
   await wait();
   return phone;

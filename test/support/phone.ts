@@ -4,7 +4,7 @@ import { STANDARD, type Environment } from '@/domain/sets/environment';
 import { openStores } from '@/state/stores';
 import { sampleSource } from '~/dev/samples/sampleSource';
 import { createFakeBilling } from '~/dev/standIns/fakeBilling';
-import { memoryFiles, memoryKeyValues } from '~/dev/standIns/memory';
+import { memoryFiles, memoryKeyValues } from '~/scripts/lib/memoryStorage';
 
 export const HOUR = 60 * 60 * 1000;
 

@@ -40,6 +40,7 @@ export function findPayment(cost: Cost, pool: ManaPool): Tap[] | null {
 
 /** As `findPayment`, with Flexible paying only generic mana: the colours are really on the table. */
 export function findColouredPayment(cost: Cost, pool: ManaPool): Tap[] | null {
+  // The generic part may go below zero: Flexible that is left over can still pay for a {2/W}.
   return findPayment({ ...cost, generic: cost.generic - pool.flex }, { ...pool, flex: 0 });
 }
 

@@ -1,5 +1,4 @@
 export const COLOURS = ['W', 'U', 'B', 'R', 'G'] as const;
-export type Colour = (typeof COLOURS)[number];
 
 export const MANA_TYPES = [...COLOURS, 'C'] as const;
 export type ManaType = (typeof MANA_TYPES)[number];

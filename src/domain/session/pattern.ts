@@ -7,8 +7,8 @@ import { groupThreats, type Section } from '@/domain/threats/sections';
 import type { TurnSnapshot } from './session';
 import { signatureOf, singleColourSymbols } from './signature';
 
-/** The cards that have a sure way with one signature. */
-export type CostGroup = { costSignature: string; cost: Cost; cards: Card[] };
+/** The cards that have a sure way with one signature, the most dangerous first. */
+type CostGroup = { costSignature: string; cost: Cost; cards: Set<Card> };
 
 export type PatternHint = CostGroup & {
   hits: number;
@@ -18,20 +18,25 @@ export type PatternHint = CostGroup & {
 };
 
 const WINDOW = 4;
-export const HITS_NEEDED = 3;
+const HITS_NEEDED = 3;
 
 /** Depends on the cards alone, so it is done once and not at every turn. */
 export function groupBySignature(cards: Card[]): CostGroup[] {
   const groups = new Map<string, CostGroup>();
-  const worstFirst = KINDS.flatMap((kind) => cards.filter((card) => card.kind === kind));
-  for (const card of worstFirst) {
-    for (const { cost } of card.ways.filter(isSure)) {
-      const costSignature = signatureOf(cost);
-      if (!costSignature) continue;
-      const group = groups.get(costSignature) ?? { costSignature, cost, cards: [] };
-      if (group.cards.at(-1) !== card) group.cards.push(card);
-      groups.set(costSignature, group);
-    }
+  const worstFirst = cards
+    .flatMap((card) => card.ways.filter(isSure).map((way) => ({ card, way })))
+    .sort((a, b) => KINDS.indexOf(a.way.kind) - KINDS.indexOf(b.way.kind));
+
+  for (const { card, way } of worstFirst) {
+    const costSignature = signatureOf(way.cost);
+    if (!costSignature) continue;
+    const group = groups.get(costSignature) ?? {
+      costSignature,
+      cost: way.cost,
+      cards: new Set<Card>(),
+    };
+    group.cards.add(card);
+    groups.set(costSignature, group);
   }
   return [...groups.values()];
 }

@@ -20,21 +20,23 @@ export async function downloadCards(
   { onProgress, signal }: Options = {},
 ): Promise<CardDownload> {
   const printings: Printing[] = [];
-  let loaded = 0;
+  let progress: Progress = { loaded: 0, total: 0 };
 
   // Each page is imported as it arrives, so that taps never wait on the whole download.
   await source.fetchCards(
     set,
     ({ records, total }) => {
       printings.push(...records.flatMap((record) => importRecord(record) ?? []));
-      loaded += records.length;
-      onProgress?.({ loaded, total });
+      progress = { loaded: progress.loaded + records.length, total };
+      onProgress?.(progress);
     },
     signal,
   );
 
-  const skipped = loaded - printings.length;
-  rejectIfCorrupt(skipped, loaded);
+  // A record that was promised and never sent counts as a bad one.
+  const expected = Math.max(progress.loaded, progress.total);
+  const skipped = expected - printings.length;
+  rejectIfCorrupt(skipped, expected);
 
   const cards = set ? draftPool(printings, set) : standardPool(printings);
   if (!set && cards.length === 0) throw new DownloadError({ reason: 'noCards' });

@@ -36,3 +36,7 @@ export function isPreview({ releasedAt }: DraftSet, now: number): boolean {
 export function newestFirst(a: DraftSet, b: DraftSet): number {
   return (b.releasedAt ?? '').localeCompare(a.releasedAt ?? '');
 }
+
+export function downloadedFirst(sets: CardSet[]): CardSet[] {
+  return [...sets].sort((a, b) => Number(b.downloaded) - Number(a.downloaded));
+}

@@ -11,7 +11,7 @@ import type { ManaPool } from '@/domain/mana/pool';
 
 /** What Card Detail says about a card and the mana now open. `strings/castingNotes` words each. */
 export type CastingNote =
-  | { about: 'shownWay'; way: Way; affordable: boolean }
+  | { about: 'shownWay'; way: Way; affordable: boolean; isPrintedCost: boolean }
   | { about: 'colours'; symbols: string[]; generic: number }
   | { about: 'cover'; taps: Tap[] }
   | { about: 'x'; highest: number }
@@ -24,7 +24,12 @@ const LIFE_PER_SYMBOL = 2;
 
 export function castingNotes(card: Card, shown: Way, pool: ManaPool): CastingNote[] {
   const notes: CastingNote[] = [
-    { about: 'shownWay', way: shown, affordable: canPay(shown.cost, pool) },
+    {
+      about: 'shownWay',
+      way: shown,
+      affordable: canPay(shown.cost, pool),
+      isPrintedCost: shown.cost.text === card.manaCost,
+    },
     ...paymentNotes(shown.cost, pool),
     ...modeNotes(card),
   ];

@@ -10,7 +10,7 @@ const EMPTY_INDEX: LibraryIndex = { revision: 0, setList: null, shelves: {} };
 
 /** The stored index, less the entries whose file is missing or cut short. */
 export async function readIndex(disk: Disk): Promise<LibraryIndex> {
-  const stored = await indexFormat.decode(disk.keyValues.getItem(INDEX_KEY));
+  const stored = indexFormat.decode(await disk.keyValues.getItem(INDEX_KEY));
   if (!stored) return EMPTY_INDEX;
 
   const onDisk = await disk.files.list();
@@ -50,6 +50,11 @@ export async function saveFile(
   } finally {
     await removeLeftovers(disk, current);
   }
+}
+
+/** Null for a file that cannot be read, which is then as good as missing. */
+export function readFile({ files }: Disk, { name }: SavedFile): Promise<string | null> {
+  return files.read(name).catch(() => null);
 }
 
 export function filesIn({ setList, shelves }: LibraryIndex): SavedFile[] {

@@ -5,7 +5,7 @@ import type { CardDownload } from '@/domain/sets/cardDownload';
 import type { DraftSet } from '@/domain/sets/draftSet';
 import { environmentOf, keyOf, type Environment } from '@/domain/sets/environment';
 
-import { readIndex, saveFile, type Disk } from './archive';
+import { readFile, readIndex, saveFile, type Disk } from './archive';
 import { cardsFormat, setListFormat, type LibraryIndex } from './formats';
 import { shelfOf } from './selectors';
 
@@ -28,8 +28,7 @@ export type Library = {
 
 export async function openLibrary(disk: Disk): Promise<Library> {
   const stored = await readIndex(disk);
-  const storedSets =
-    stored.setList && (await setListFormat.decode(disk.files.read(stored.setList.name)));
+  const storedSets = stored.setList && setListFormat.decode(await readFile(disk, stored.setList));
   const store = createStore<LibraryState>(() => ({
     index: storedSets ? stored : { ...stored, setList: null },
     sets: storedSets ?? [],
@@ -42,7 +41,7 @@ export async function openLibrary(disk: Disk): Promise<Library> {
     if (!shelf) return false;
     if (store.getState().opened[key]) return true;
 
-    const cards = await cardsFormat.decode(disk.files.read(shelf.file.name));
+    const cards = cardsFormat.decode(await readFile(disk, shelf.file));
     const { index, opened } = store.getState();
     // An update may have replaced the file while it was being read.
     if (opened[key]) return true;

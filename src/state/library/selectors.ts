@@ -40,17 +40,18 @@ export function setsOnOffer(library: LibraryState, now: number): CardSet[] {
 }
 
 type Summary = {
-  lastDataUpdate: number;
+  lastDataUpdate: number | null;
   hasStandard: boolean;
   setCount: number;
   bytes: number;
   skipped: number;
 };
 
-export function summarise(library: LibraryState): Summary {
+/** The date is that of the cards in use. Another set's download says nothing about them. */
+export function summarise(library: LibraryState, inUse: Environment): Summary {
   const shelves = allShelves(library);
   return {
-    lastDataUpdate: Math.max(0, ...shelves.map(({ file }) => file.savedAt)),
+    lastDataUpdate: shelfOf(library, inUse)?.file.savedAt ?? null,
     hasStandard: shelves.some(({ set }) => set === null),
     setCount: shelves.filter(({ set }) => set !== null).length,
     bytes: filesIn(library.index).reduce((total, { bytes }) => total + bytes, 0),

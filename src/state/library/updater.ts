@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand';
 
-import { DownloadError } from '@/domain/failure';
+import { DownloadError, failureOf } from '@/domain/failure';
 import type { Services } from '@/domain/ports/Services';
 import { downloadCards, type Progress } from '@/domain/sets/cardDownload';
 import { environmentOf, type Environment } from '@/domain/sets/environment';
@@ -29,6 +29,8 @@ type Collaborators = Pick<Services, 'cardSource' | 'clock' | 'pictures'> & {
   isOnline: () => boolean;
 };
 
+/** These say nothing about the other environments, which are still worth updating. */
+const FAULTS_OF_ONE_POOL = ['noCards', 'corrupt'];
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 export function createUpdater(
@@ -76,7 +78,14 @@ export function createUpdater(
 
   async function updateEverything(): Promise<void> {
     await updateSetList();
-    for (const { set } of allShelves(stored())) await updateCards(environmentOf(set));
+    const setbacks: unknown[] = [];
+    for (const { set } of allShelves(stored())) {
+      await updateCards(environmentOf(set)).catch((error) => {
+        if (!FAULTS_OF_ONE_POOL.includes(failureOf(error).reason)) throw error;
+        setbacks.push(error);
+      });
+    }
+    if (setbacks.length > 0) throw setbacks[0];
   }
 
   function isStale(file: SavedFile | null | undefined): boolean {

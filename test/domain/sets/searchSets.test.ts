@@ -6,6 +6,7 @@ const SETS = Object.entries({
   one: 'Phyrexia: All Will Be One',
   spm: "Marvel's Spider-Man",
   otj: 'Outlaws of Thunder Junction',
+  tmt: 'Teenage Mutant Ninja Turtles',
   vae: 'Vaël & Beyond',
 }).map(([code, name]) => draftSet({ code, name }));
 
@@ -13,6 +14,7 @@ const found = (typed: string) => searchSets(SETS, typed).map(({ code }) => code)
 
 it.each([
   ['OTJ', 'otj'],
+  ['tmnt', 'tmt'],
   ['  thunder   junction ', 'otj'],
   ['junction outlaws', 'otj'],
   ['thündér', 'otj'],

@@ -63,33 +63,43 @@ it.each([
 describe('modes', () => {
   const spree = 'Spree\n+ {1} — Counter target spell.\n+ {4} — Draw three cards.';
 
+  it('name the one that is shown', () => {
+    expect(notes('{U}', 'U U', spree)).toContain('Castable now for {1}{U}. Counter target spell.');
+  });
+
+  it('are added up for Spree', () => {
+    expect(notes('{U}', 'U U U U U U', spree)).toContain(
+      'Every mode at once. That is {5}{U} in all, which they can pay.',
+    );
+  });
+
   it('have their rule explained', () => {
     expect(notes('{U}', 'U U', spree, ['Spree'])).toContainEqual(expect.stringMatching(/^Spree: /));
   });
 
   it('say whether this mana affords them', () => {
     expect(notes('{U}', 'U U', spree)).toContain(
-      'Other for {4}{U}: not with this mana. Draw three cards.',
+      'Another way for {4}{U}, which they can’t pay. Draw three cards.',
     );
   });
 });
 
 describe('other costs', () => {
   it.each([
-    ['Kicker {2}', 'Kicker {2}. That mana makes it {2}{U}: affordable now.'],
+    ['Kicker {2}', 'Kicker {2}. That is {2}{U} in all, which they can pay.'],
     ['Kicker—Sacrifice a creature.', 'Kicker: Sacrifice a creature.'],
-    ['Overload {6}{U}', 'Overload {6}{U}. That mana makes it {6}{U}: not with this mana.'],
+    ['Overload {6}{U}', 'Overload {6}{U}. That is {6}{U} in all, which they can’t pay.'],
     [
       'As an additional cost to cast this spell, discard your hand or pay {3}.',
-      'Additional cost: discard their hand or pay {3}. That mana makes it {3}{U}: not with this mana.',
+      'Additional cost: discard their hand or pay {3}. That is {3}{U} in all, which they can’t pay.',
     ],
     [
       'This spell costs {2} more to cast if it targets a Dragon.',
-      'Costs {2} more if it targets a Dragon. That mana makes it {2}{U}: affordable now.',
+      'Costs {2} more if it targets a Dragon. That is {2}{U} in all, which they can pay.',
     ],
     [
       'Flashback {2}{U}',
-      'Other for {2}{U}: affordable now. Flashback, if it is in their graveyard.',
+      'Another way for {2}{U}, which they can pay. Flashback, if it is in their graveyard.',
     ],
   ])('include "%s"', (wording, note) => {
     expect(notes('{U}', 'U U U', `${wording}\nDraw a card.`)).toContain(note);

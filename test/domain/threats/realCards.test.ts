@@ -6,7 +6,7 @@ import { cardsOf, face, pool, twoFaced } from '~/test/support/builders';
 const instant = (name: string, cost: string, text: string) => face(cost, 'Instant', text, name);
 const creature = (name: string, cost: string, text: string) => face(cost, 'Creature', text, name);
 
-const CARDS = [
+const RECORDS = [
   instant('Lightning Helix', '{R}{W}', 'Lightning Helix deals 3 damage to any target.'),
   twoFaced(
     'split',
@@ -91,9 +91,12 @@ const CARDS = [
     '{G}',
     'Put a +1/+1 counter on target creature you control. It gains hexproof.',
   ),
-].flatMap(cardsOf);
+];
+const CARDS = RECORDS.flatMap(cardsOf);
 
 function placesOf(name: string, mana: string) {
+  if (!JSON.stringify(RECORDS).includes(name))
+    throw new Error(`No record has a face named ${name}.`);
   const sections = findThreats(
     CARDS.filter((card) => card.name === name),
     pool(mana),

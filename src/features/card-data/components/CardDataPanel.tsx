@@ -1,4 +1,4 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { SettingRow } from '@/components/SettingRow';
 import { useServices, useStores } from '@/state/contexts';
-import { useActivity, useLibrary } from '@/state/hooks';
+import { useActivity, useEnvironment, useLibrary } from '@/state/hooks';
 import { summarise } from '@/state/library/selectors';
 import { cardDataStrings } from '@/strings/cardData';
 import { formatMoment } from '@/strings/dates';
@@ -22,31 +22,41 @@ export function CardDataPanel(): ReactNode {
   const { clock } = useServices();
   const { lastDataUpdate, hasStandard, setCount, bytes, skipped } = summarise(
     useLibrary((library) => library),
+    useEnvironment(),
   );
-  const update = useMutation({ mutationKey, mutationFn: useStores().updater.updateEverything });
-  // An update carries on when the player leaves, and may still be running when they return.
-  const isUpdating = useIsMutating({ mutationKey }) > 0;
+  const { mutate: update, isSuccess } = useMutation({
+    mutationKey,
+    mutationFn: useStores().updater.updateEverything,
+  });
+  // An update carries on when the player leaves, so it may be running or failed when they return.
+  const latest = useMutationState({ filters: { mutationKey } }).at(-1);
+  const isUpdating = latest?.status === 'pending';
+  const error = latest?.error;
 
   return (
     <Panel>
       <SettingRow
-        title={cardDataStrings.lastUpdate(formatMoment(lastDataUpdate, clock.now()))}
+        title={
+          lastDataUpdate
+            ? cardDataStrings.lastUpdate(formatMoment(lastDataUpdate, clock.now()))
+            : cardDataStrings.incomplete
+        }
         help={cardDataStrings.stored(hasStandard, setCount, bytes)}
       >
-        {!update.error && (
+        {!error && (
           <Button
             look="tonal"
             label={cardDataStrings.updateNow}
             disabled={isUpdating}
-            onPress={() => update.mutate()}
+            onPress={() => update()}
           />
         )}
       </SettingRow>
-      {(isUpdating || !update.isIdle || skipped > 0) && (
+      {(isUpdating || error || isSuccess || skipped > 0) && (
         <View className="gap-2 border-t border-line px-4 py-3">
           {isUpdating && <UpdateProgress />}
-          {update.error && <DownloadFailure error={update.error} onRetry={() => update.mutate()} />}
-          {update.isSuccess && <Notice icon="chosen" text={cardDataStrings.updated} />}
+          {error && <DownloadFailure error={error} onRetry={() => update()} />}
+          {isSuccess && <Notice icon="chosen" text={cardDataStrings.updated} />}
           {skipped > 0 && <Notice icon="note" text={cardDataStrings.skipped(skipped)} />}
         </View>
       )}

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Meter } from '@/components/Meter';
-import { keyOf, type Environment } from '@/domain/sets/environment';
+import type { Environment } from '@/domain/sets/environment';
 import { useEnvironmentName } from '@/features/card-data/hooks/useEnvironmentName';
-import { useActivity } from '@/state/hooks';
+import { useProgressOf } from '@/state/hooks';
 import { cardDataStrings } from '@/strings/cardData';
 
 const NOT_STARTED = { loaded: 0, total: 0 };
 
 export function DownloadProgress({ environment }: { environment: Environment }): ReactNode {
   const name = useEnvironmentName(environment);
-  const progress = useActivity(({ download }) =>
-    download && keyOf(download.environment) === keyOf(environment) ? download : NOT_STARTED,
-  );
+  const progress = useProgressOf(environment) ?? NOT_STARTED;
   return (
     <Meter
       label={cardDataStrings.downloading(name)}

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CardMarks } from '@/components/cards/CardMarks';
-import { CARD_ASPECT, CardPicture } from '@/components/cards/CardPicture';
+import { CARD_ASPECT, CardPicture } from '@/features/card-data/components/CardPicture';
 import { ManaCost } from '@/components/mana/ManaCost';
 import { ManaSymbol } from '@/components/mana/ManaSymbol';
 import { Text } from '@/components/Text';
 import type { Card } from '@/domain/cards/card';
 import type { Threat } from '@/domain/threats/sections';
-import { useServices } from '@/state/contexts';
 import { cardDetailStrings } from '@/strings/cardDetail';
 import { washOf } from '@/theme/gameColours';
 import { useIsTextLarge } from '@/theme/Look';
@@ -16,12 +15,11 @@ import { useIsTextLarge } from '@/theme/Look';
 import { Spoken } from './Spoken';
 
 export function CardFacts({ card, way }: Threat): ReactNode {
-  const { pictures } = useServices();
   const isTextLarge = useIsTextLarge();
   return (
     <View className={isTextLarge ? 'gap-4' : 'flex-row items-center gap-4'}>
       <View className={isTextLarge ? 'w-56' : 'w-32'}>
-        <CardPicture url={card.imageUrl} headers={pictures.headers}>
+        <CardPicture url={card.imageUrl}>
           <Placeholder card={card} />
         </CardPicture>
       </View>

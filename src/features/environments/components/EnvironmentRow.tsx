@@ -1,16 +1,17 @@
 import { memo, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Monogram } from '@/components/Monogram';
 import { Pill } from '@/components/Pill';
+import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { CardSet } from '@/domain/sets/draftSet';
 import { environmentOf, keyOf, type Environment } from '@/domain/sets/environment';
 import { DownloadFailure } from '@/features/card-data/components/DownloadFailure';
 import { DownloadProgress } from '@/features/card-data/components/DownloadProgress';
 import type { Attempt } from '@/features/environments/hooks/useEnvironmentChoice';
-import { useEnvironment, useIsOnline, useLibrary } from '@/state/hooks';
+import { useEnvironment, useIsOnline, useLibrary, useProgressOf } from '@/state/hooks';
 import { shelfOf } from '@/state/library/selectors';
 import { cardDataStrings } from '@/strings/cardData';
 import { environmentStrings as strings } from '@/strings/environments';
@@ -31,6 +32,7 @@ export const EnvironmentRow = memo(function EnvironmentRow({
   const environment = environmentOf(set);
   const shelf = useLibrary((library) => shelfOf(library, environment));
   const isInUse = keyOf(useEnvironment()) === keyOf(environment);
+  const isArriving = useProgressOf(environment) !== null;
   const isOutOfReach = !useIsOnline() && !shelf;
   const isTextLarge = useIsTextLarge();
 
@@ -47,10 +49,8 @@ export const EnvironmentRow = memo(function EnvironmentRow({
 
   return (
     <>
-      {/* Not a Tappable, which fades when disabled: the reason must stay easy to read. */}
-      <Pressable
-        role="button"
-        aria-label={spoken.filter(Boolean).join(', ')}
+      <Tappable
+        label={spoken.filter(Boolean).join(', ')}
         disabled={isOutOfReach}
         onPress={() => onChoose(environment)}
         className="flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
@@ -79,13 +79,13 @@ export const EnvironmentRow = memo(function EnvironmentRow({
         </View>
         {!shelf && <Icon meaning="download" tone="muted" />}
         {shelf && isInUse && <Icon meaning="chosen" tone="accent" />}
-      </Pressable>
-      {attempt && !shelf && (
+      </Tappable>
+      {(attempt || isArriving) && !shelf && (
         <View className="px-3 pb-3">
-          {attempt === 'pending' ? (
-            <DownloadProgress environment={environment} />
-          ) : (
+          {attempt instanceof Error ? (
             <DownloadFailure error={attempt} onRetry={() => onChoose(environment)} />
+          ) : (
+            <DownloadProgress environment={environment} />
           )}
         </View>
       )}

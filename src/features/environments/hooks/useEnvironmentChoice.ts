@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { leavePage } from '@/components/Page';
+import { leavePage } from '@/components/leavePage';
 import { keyOf, type Environment } from '@/domain/sets/environment';
 import { useStores } from '@/state/contexts';
 

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Panel, PanelRow } from '@/components/Panel';
 import { Titled } from '@/components/Titled';
+import { downloadedFirst } from '@/domain/sets/draftSet';
 import { environmentOf, STANDARD } from '@/domain/sets/environment';
 import { searchSets } from '@/domain/sets/searchSets';
 import { EnvironmentRow } from '@/features/environments/components/EnvironmentRow';
@@ -26,7 +27,10 @@ export function EnvironmentScreen(): ReactNode {
   const [typed, setTyped] = useState('');
 
   const sets = useMemo(() => setsOnOffer(library, clock.now()), [library, clock]);
-  const matches = useMemo(() => searchSets(sets, typed), [sets, typed]);
+  const matches = useMemo(
+    () => searchSets(isOnline ? sets : downloadedFirst(sets), typed),
+    [sets, isOnline, typed],
+  );
 
   const header = (
     <View className="gap-4 pb-2">

@@ -13,6 +13,7 @@ import { NeededDownload } from '@/features/card-data/components/NeededDownload';
 import { useStores } from '@/state/contexts';
 import { useLibrary, useSettings } from '@/state/hooks';
 import { hasCardData } from '@/state/library/selectors';
+import { cardDataStrings } from '@/strings/cardData';
 import { commonStrings } from '@/strings/common';
 import { firstLaunchStrings } from '@/strings/firstLaunch';
 import { useIsTextLarge } from '@/theme/Look';
@@ -21,6 +22,7 @@ export function FirstLaunchScreen(): ReactNode {
   const { settings } = useStores();
   const isAccepted = useSettings(({ noticeAccepted }) => noticeAccepted);
   const hasData = useLibrary(hasCardData);
+  const hadData = useLibrary(({ index }) => index.revision > 0);
   const isTextLarge = useIsTextLarge();
 
   return (
@@ -55,6 +57,7 @@ export function FirstLaunchScreen(): ReactNode {
           </Text>
         </View>
 
+        {hadData && !hasData && <Notice icon="problem" text={cardDataStrings.missingHelp} />}
         {hasData ? <Notice icon="chosen" text={firstLaunchStrings.ready} /> : <NeededDownload />}
         <Button
           label={isAccepted ? firstLaunchStrings.waiting : firstLaunchStrings.accept}

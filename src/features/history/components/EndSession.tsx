@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { leavePage } from '@/components/Page';
+import { leavePage } from '@/components/leavePage';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { endSession } from '@/domain/session/game';

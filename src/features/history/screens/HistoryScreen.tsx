@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Emblem, EmptyState } from '@/components/EmptyState';
+import { Emblem, EmptyPage } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { Page } from '@/components/Page';
 import { PanelRow } from '@/components/Panel';
@@ -27,13 +27,11 @@ export function HistoryScreen(): ReactNode {
           <EndSession turnCount={session.turns.length} />
         </>
       ) : (
-        <ScrollView contentContainerClassName="px-3 pt-16">
-          <EmptyState
-            picture={<Emblem icon="history" />}
-            title={historyStrings.empty}
-            help={historyStrings.emptyHelp}
-          />
-        </ScrollView>
+        <EmptyPage
+          picture={<Emblem icon="history" />}
+          title={historyStrings.empty}
+          help={historyStrings.emptyHelp}
+        />
       )}
     </Page>
   );

@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Link } from '@/components/Link';
 import { Notice } from '@/components/Notice';
 import { Pill } from '@/components/Pill';
-import { Tappable } from '@/components/Tappable';
-import { Text } from '@/components/Text';
 import { usePurchases } from '@/features/purchases/hooks/usePurchases';
 import { useServices } from '@/state/contexts';
 import { useSettings } from '@/state/hooks';
@@ -15,7 +14,7 @@ export const AdBanner = memo(function AdBanner(): ReactNode {
   const adsRemoved = useSettings((settings) => settings.adsRemoved);
   if (adsRemoved) return null;
   return (
-    <View className="min-h-12 justify-center border-t border-line px-3">
+    <View className="border-t border-line px-3">
       <BannerContent />
     </View>
   );
@@ -26,34 +25,26 @@ function BannerContent(): ReactNode {
   const { products, isWaiting, outcome, request, dismissOutcome } = usePurchases();
   const isTextLarge = useIsTextLarge();
 
-  if (outcome) {
-    return (
-      <Notice {...outcome}>
-        <Link label={purchaseStrings.dismiss} onPress={dismissOutcome} />
-      </Notice>
-    );
-  }
   return (
-    <View className={isTextLarge ? 'items-start gap-1 py-2' : 'flex-row items-center gap-2'}>
-      <Pill text={purchaseStrings.ad} tone="muted" />
-      <View className="max-w-full shrink grow">{ads.showBanner()}</View>
-      {products.some(({ id }) => id === 'remove_ads') && (
-        <Link
-          label={productStrings.remove_ads.name}
-          disabled={isWaiting}
-          onPress={() => request('remove_ads')}
-        />
+    <>
+      {outcome && (
+        <Notice {...outcome}>
+          <Link label={purchaseStrings.dismiss} onPress={dismissOutcome} />
+        </Notice>
       )}
-    </View>
-  );
-}
-
-function Link(props: { label: string; disabled?: boolean; onPress: () => void }): ReactNode {
-  return (
-    <Tappable className="justify-center" {...props}>
-      <Text size="small" weight="semibold" tone="accent">
-        {props.label}
-      </Text>
-    </Tappable>
+      <View
+        className={isTextLarge ? 'items-start gap-1 py-2' : 'min-h-12 flex-row items-center gap-2'}
+      >
+        <Pill text={purchaseStrings.ad} tone="muted" />
+        <View className="max-w-full shrink grow">{ads.showBanner()}</View>
+        {products.some(({ id }) => id === 'remove_ads') && (
+          <Link
+            label={productStrings.remove_ads.name}
+            disabled={isWaiting}
+            onPress={() => request('remove_ads')}
+          />
+        )}
+      </View>
+    </>
   );
 }

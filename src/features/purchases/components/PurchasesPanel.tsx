@@ -18,13 +18,17 @@ const WAITING: NoticeProps = { icon: 'note', text: purchaseStrings.waiting };
 const UNAVAILABLE: NoticeProps = { icon: 'note', text: purchaseStrings.unavailable };
 
 export function PurchasesPanel(): ReactNode {
-  const { products, isWaiting, outcome, request } = usePurchases();
+  const { products, retryProducts, isWaiting, outcome, request } = usePurchases();
   const notice = isWaiting ? WAITING : outcome;
 
   if (products.length === 0) {
     return (
       <Panel className="p-4">
-        <Notice {...(notice ?? UNAVAILABLE)} />
+        <Notice {...(notice ?? UNAVAILABLE)}>
+          {retryProducts && (
+            <Button look="tonal" label={purchaseStrings.tryAgain} onPress={retryProducts} />
+          )}
+        </Notice>
       </Panel>
     );
   }

@@ -10,6 +10,8 @@ type Request = ProductId | 'restore';
 
 type Purchases = {
   products: Product[];
+  /** Set when the store could not list its products. */
+  retryProducts: (() => void) | null;
   isWaiting: boolean;
   /** What to say about the last request, if anything. */
   outcome: NoticeProps | null;
@@ -37,6 +39,7 @@ export function usePurchases(): Purchases {
 
   return {
     products: products.data ?? [],
+    retryProducts: products.isError ? () => void products.refetch() : null,
     isWaiting: isBusy || products.isPending,
     outcome: isError ? { icon: 'problem', text: purchaseStrings.unreachable } : (data ?? null),
     request(what) {

@@ -1,9 +1,8 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Emblem, EmptyState } from '@/components/EmptyState';
+import { Emblem, EmptyPage } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { SystemChrome } from '@/features/shell/components/SystemChrome';
 import { commonStrings } from '@/strings/common';
@@ -15,19 +14,13 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <LookProvider theme="system">
       <SystemChrome />
       <Screen>
-        <ScrollView contentContainerClassName="grow justify-center px-3">
-          <EmptyState
-            picture={<Emblem icon="problem" />}
-            title={commonStrings.crashTitle}
-            help={commonStrings.crashHelp}
-          >
-            <Button
-              label={commonStrings.crashAction}
-              onPress={retry}
-              className="mt-2 self-stretch"
-            />
-          </EmptyState>
-        </ScrollView>
+        <EmptyPage
+          picture={<Emblem icon="problem" />}
+          title={commonStrings.crashTitle}
+          help={commonStrings.crashHelp}
+        >
+          <Button label={commonStrings.crashAction} onPress={retry} className="mt-2 self-stretch" />
+        </EmptyPage>
       </Screen>
     </LookProvider>
   );

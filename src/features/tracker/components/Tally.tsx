@@ -9,6 +9,7 @@ import { tallyOverhang } from '@/features/tracker/services/trackerLayout';
 import { shortKindNames } from '@/strings/cards';
 import { trackerStrings } from '@/strings/tracker';
 import { toneOf } from '@/theme/gameColours';
+import { useIsTextLarge } from '@/theme/Look';
 
 import { LayoutToggle } from './LayoutToggle';
 
@@ -43,15 +44,22 @@ const KindCount = memo(function KindCount({
   possible,
   onChoose,
 }: CountProps): ReactNode {
+  const isEmpty = castable + possible === 0;
+  const padding = useIsTextLarge() ? 'px-3' : 'px-px';
   return (
     <Tappable
       label={trackerStrings.tally(kind, castable, possible)}
       accessibilityHint={trackerStrings.tallyHint}
-      disabled={castable + possible === 0}
+      disabled={isEmpty}
       onPress={() => onChoose(kind)}
-      className="grow items-center justify-center px-px"
+      className={`grow items-center justify-center ${padding}`}
     >
-      <Text size="title" weight="bold" tone={toneOf(kind)} tabular>
+      <Text
+        size="title"
+        weight={isEmpty ? 'regular' : 'bold'}
+        tone={isEmpty ? 'muted' : toneOf(kind)}
+        tabular
+      >
         {castable === 0 && possible > 0 ? `+${possible}` : castable}
       </Text>
       <Text size="tiny" tone="muted" className="tracking-[-0.3px]">

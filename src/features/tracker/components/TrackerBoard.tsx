@@ -1,12 +1,14 @@
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { Link } from '@/components/Link';
 import { totalMana, type ManaPool } from '@/domain/mana/pool';
-import { findThreats } from '@/domain/threats/sections';
+import { findThreats, isEmpty, type Section } from '@/domain/threats/sections';
 import { AdBanner } from '@/features/purchases/components/AdBanner';
 import { useResults } from '@/features/tracker/hooks/useResults';
 import { scrollsAsOne } from '@/features/tracker/services/trackerLayout';
 import { useCards, useGame } from '@/state/hooks';
+import { trackerStrings } from '@/strings/tracker';
 import { useIsTextLarge } from '@/theme/Look';
 
 import { Controls } from './controls/Controls';
@@ -16,12 +18,16 @@ import { TrackerStatus } from './TrackerStatus';
 
 type Props = { pool: ManaPool; onOpenDuals: () => void };
 
+const NO_SECTIONS: Section[] = [];
+
 /** The controls, the results for a pool, and the banner: pinned where there is room for that. */
 export const TrackerBoard = memo(function TrackerBoard({ pool, onOpenDuals }: Props): ReactNode {
   const cards = useCards();
   const hasMana = totalMana(pool) > 0;
-  const sections = useMemo(() => findThreats(hasMana ? cards : [], pool), [hasMana, cards, pool]);
-  const results = useResults(sections);
+  const sections = useMemo(() => findThreats(cards, pool), [cards, pool]);
+  const [showsFreeCards, setShowsFreeCards] = useState(false);
+  const isListing = hasMana || showsFreeCards;
+  const results = useResults(isListing ? sections : NO_SECTIONS);
 
   const steppers = useGame(({ duals }) => duals.length);
   const window = useWindowDimensions();
@@ -53,6 +59,12 @@ export const TrackerBoard = memo(function TrackerBoard({ pool, onOpenDuals }: Pr
         hasCastable={sections.some(({ castable }) => castable.length > 0)}
         hasResults={results.items.length > 0}
       />
+      {!hasMana && !sections.every(isEmpty) && (
+        <Link
+          label={showsFreeCards ? trackerStrings.hideFree : trackerStrings.showFree}
+          onPress={() => setShowsFreeCards(!showsFreeCards)}
+        />
+      )}
     </>
   );
   const footer = pinsBanner ? null : (

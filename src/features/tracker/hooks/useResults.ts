@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState, type RefObject } from 'react';
+import { useMemo, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -41,25 +41,17 @@ export function useResults(sections: Section[]): Results {
     [sections, columns, foldsByEnvironment, environment],
   );
 
-  const scrollToKind = useCallback(
-    (kind: Kind) => {
-      const list = listRef.current;
-      const index =
-        list?.props.data?.findIndex((item) => item.type === 'title' && item.kind === kind) ?? -1;
-      if (index >= 0) void list?.scrollToIndex({ index, animated });
-    },
-    [animated],
-  );
+  function scrollToKind(kind: Kind): void {
+    const index = items.findIndex((item) => item.type === 'title' && item.kind === kind);
+    void listRef.current?.scrollToIndex({ index, animated });
+  }
 
-  const toggleFold = useCallback(
-    ({ id, type, kind, isOpen }: Fold) => {
-      const key = keyOf(environment);
-      setFolds((all) => ({ ...all, [key]: { ...all[key], [id]: !isOpen } }));
-      // "Show fewer" is at the foot of a long list, and would strand the player sections away.
-      if (type === 'showAll' && isOpen) scrollToKind(kind);
-    },
-    [environment, scrollToKind],
-  );
+  function toggleFold({ id, type, kind, isOpen }: Fold): void {
+    const key = keyOf(environment);
+    setFolds((all) => ({ ...all, [key]: { ...all[key], [id]: !isOpen } }));
+    // "Show fewer" is at the foot of a long list, and would strand the player sections away.
+    if (type === 'showAll' && isOpen) scrollToKind(kind);
+  }
 
   return { items, listRef, toggleFold, scrollToKind };
 }

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Emblem, EmptyState } from '@/components/EmptyState';
+import { Emblem, EmptyPage } from '@/components/EmptyState';
 import { Page } from '@/components/Page';
 import { Text } from '@/components/Text';
 import { threatsBehindPattern, type PatternHint } from '@/domain/session/pattern';
@@ -19,7 +19,7 @@ export function PatternScreen(): ReactNode {
       {hint ? (
         <HeldUpCards hint={hint} />
       ) : (
-        <EmptyState
+        <EmptyPage
           picture={<Emblem icon="hint" />}
           title={patternStrings.none}
           help={patternStrings.noneHelp}

@@ -1,5 +1,5 @@
-import { inRowsOf } from '@/components/Columns';
 import type { Kind } from '@/domain/cards/card';
+import { inChunksOf } from '@/domain/chunks';
 import { isEmpty, type Section, type Threat } from '@/domain/threats/sections';
 
 type FoldId = `${Kind}:${'showAll' | 'alsoPossible'}`;
@@ -58,5 +58,5 @@ function sectionItems(
 
 function cardItems(threats: Threat[], columns: number | null): ResultItem[] {
   if (columns === null) return threats.map((threat) => ({ type: 'row', threat }));
-  return inRowsOf(columns, threats).map((row) => ({ type: 'tiles', threats: row }));
+  return inChunksOf(columns, threats).map((row) => ({ type: 'tiles', threats: row }));
 }

@@ -35,7 +35,7 @@ function Action({ name, ...props }: ActionProps): ReactNode {
   return (
     <Tappable
       label={trackerStrings[name]}
-      className="grow items-center justify-center gap-0.5 rounded-2xl border border-line px-2 py-1"
+      className={`grow items-center justify-center gap-0.5 rounded-2xl border border-line px-2 py-1 ${props.disabled ? 'opacity-40' : ''}`}
       {...props}
     >
       <Icon meaning={name} size={16} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { ManaSymbol, symbolOf } from '@/components/mana/ManaSymbol';
 import { Text } from '@/components/Text';
-import type { Dual } from '@/domain/mana/sources';
+import { typesIn, type Dual } from '@/domain/mana/sources';
 import { useGame } from '@/state/hooks';
 import { TINTS } from '@/theme/gameColours';
 
@@ -17,7 +17,7 @@ export function DualStepper({ dual }: { dual: Dual }): ReactNode {
   const tone = count > 0 ? 'ink' : 'muted';
   return (
     <View className="flex-row">
-      <TintedGround tint={count > 0 ? TINTS.gold : null} />
+      <TintedGround tint={count > 0 ? TINTS[typesIn(dual)[0]] : null} />
       <RemoveButton source={dual} className="flex-1 flex-row items-center pr-0.5">
         <View className="flex-1 items-center">
           <Icon meaning="remove" size={16} tone={tone} />
@@ -27,7 +27,7 @@ export function DualStepper({ dual }: { dual: Dual }): ReactNode {
         </Text>
       </RemoveButton>
       <AddButton source={dual} count={count} className="flex-1 flex-row items-center">
-        <ManaSymbol symbol={symbolOf(dual)} size={24} />
+        <ManaSymbol symbol={symbolOf(dual)} size={22} />
         <View className="flex-1 items-center">
           <Icon meaning="add" size={16} />
         </View>

@@ -28,12 +28,14 @@ export function TrackerHeader(): ReactNode {
         </Text>
         <Icon meaning="unfold" size={16} />
       </Tappable>
-      <TurnChip />
-      <RoundButton
-        icon="settings"
-        label={trackerStrings.settings}
-        onPress={() => router.navigate('/settings')}
-      />
+      <View className="flex-row items-center gap-2">
+        <TurnChip />
+        <RoundButton
+          icon="settings"
+          label={trackerStrings.settings}
+          onPress={() => router.navigate('/settings')}
+        />
+      </View>
     </View>
   );
 }

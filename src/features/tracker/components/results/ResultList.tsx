@@ -53,7 +53,7 @@ export function ResultList({ results, header, footer, minHeight }: Props): React
         data={items}
         renderItem={renderItem}
         getItemType={typeOf}
-        keyExtractor={keyOf}
+        keyExtractor={cellKey}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
         minHeight={minHeight}
@@ -68,7 +68,7 @@ function typeOf(item: ResultItem): string {
 }
 
 /** A row that is still listed after a tap keeps its cell, and is not drawn again. */
-function keyOf(item: ResultItem, index: number): string {
+function cellKey(item: ResultItem, index: number): string {
   return item.type === 'row'
     ? `${item.threat.way.kind}:${item.threat.card.id}`
     : `${item.type}:${index}`;

@@ -1,14 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { CardPicture } from '@/components/cards/CardPicture';
+import { CardPicture } from '@/features/card-data/components/CardPicture';
 import { RarityMark } from '@/components/cards/RarityMark';
 import { ManaCost } from '@/components/mana/ManaCost';
 import { RulesText } from '@/components/mana/RulesText';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import type { Threat } from '@/domain/threats/sections';
-import { useServices } from '@/state/contexts';
 import { cardStrings, speakThreat } from '@/strings/cards';
 import { washOf } from '@/theme/gameColours';
 
@@ -20,7 +19,6 @@ export const ThreatTile = memo(function ThreatTile({
   width,
   onOpen,
 }: ThreatProps & { width: number }): ReactNode {
-  const { pictures } = useServices();
   return (
     <Tappable
       label={speakThreat({ card, way })}
@@ -29,7 +27,7 @@ export const ThreatTile = memo(function ThreatTile({
     >
       <CardPicture
         url={card.imageUrl}
-        headers={pictures.headers}
+
         caption={<Caption card={card} way={way} />}
       >
         <TextTile card={card} way={way} />
@@ -67,8 +65,13 @@ function Caption({ card, way }: Threat): ReactNode {
   if (card.otherFaces.length === 0 && !way.condition && way.cost.text === card.manaCost)
     return null;
   return (
-    <View className="px-0.5 pt-1">
-      <RulesText text={`${card.name} ${way.cost.text}`} size="caption" weight="semibold" />
+    <View className="gap-0.5 px-0.5 pt-1">
+      <View className="flex-row flex-wrap items-center gap-x-1">
+        <Text size="caption" weight="semibold" className="shrink">
+          {card.name}
+        </Text>
+        <ManaCost text={way.cost.text} size={14} />
+      </View>
       {way.condition && <RulesText text={way.condition} size="tiny" tone="trick" />}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CARD_ASPECT } from '@/components/cards/CardPicture';
+import { CARD_ASPECT } from '@/features/card-data/components/CardPicture';
 import type { Threat } from '@/domain/threats/sections';
 import { TILE_GAP, tileWidth } from '@/features/tracker/services/trackerLayout';
 
