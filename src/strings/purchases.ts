@@ -30,6 +30,6 @@ export const purchaseStrings = {
   unreachable: 'Couldn’t reach the store. Try again.',
 
   ad: 'Ad',
-  houseBanner: 'Holdup is free. Tell your playgroup.',
+  houseBanner: 'Holdup is free. Tell a friend.',
   dismiss: 'Dismiss',
 };

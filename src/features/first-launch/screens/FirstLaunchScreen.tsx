@@ -19,16 +19,12 @@ import { firstLaunchStrings } from '@/strings/firstLaunch';
 import { useIsTextLarge } from '@/theme/Look';
 
 export function FirstLaunchScreen(): ReactNode {
-  const { settings } = useStores();
-  const isAccepted = useSettings(({ noticeAccepted }) => noticeAccepted);
-  const hasData = useLibrary(hasCardData);
-  const hadData = useLibrary(({ index }) => index.revision > 0);
   const isTextLarge = useIsTextLarge();
 
   return (
     <Screen>
-      <ScrollView contentContainerClassName="grow gap-6 p-4">
-        <View className="grow justify-center gap-4">
+      <ScrollView contentContainerClassName="grow">
+        <View className="grow justify-center gap-4 p-4">
           <View className="items-center gap-2 py-6">
             <Image source={logo} accessibilityLabel="" style={{ width: 88, height: 88 }} />
             <Text
@@ -57,14 +53,27 @@ export function FirstLaunchScreen(): ReactNode {
           </Text>
         </View>
 
-        {hadData && !hasData && <Notice icon="problem" text={cardDataStrings.missingHelp} />}
-        {hasData ? <Notice icon="chosen" text={firstLaunchStrings.ready} /> : <NeededDownload />}
-        <Button
-          label={isAccepted ? firstLaunchStrings.waiting : firstLaunchStrings.accept}
-          disabled={isAccepted}
-          onPress={() => settings.setState({ noticeAccepted: true })}
-        />
+        {isTextLarge && <DownloadAndAccept />}
       </ScrollView>
+      {!isTextLarge && <DownloadAndAccept />}
     </Screen>
+  );
+}
+
+function DownloadAndAccept(): ReactNode {
+  const { settings } = useStores();
+  const isAccepted = useSettings(({ noticeAccepted }) => noticeAccepted);
+  const hasData = useLibrary(hasCardData);
+  const hadData = useLibrary(({ index }) => index.revision > 0);
+  return (
+    <View className="gap-5 p-4">
+      {hadData && !hasData && <Notice icon="problem" text={cardDataStrings.missingHelp} />}
+      {hasData ? <Notice icon="chosen" text={firstLaunchStrings.ready} /> : <NeededDownload />}
+      <Button
+        label={isAccepted ? firstLaunchStrings.waiting : firstLaunchStrings.accept}
+        disabled={isAccepted}
+        onPress={() => settings.setState({ noticeAccepted: true })}
+      />
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Emblem, EmptyState } from '@/components/EmptyState';
@@ -71,8 +71,9 @@ function EmptySet({ title }: { title: string }): ReactNode {
 }
 
 function FiveColours(): ReactNode {
+  const isTall = useWindowDimensions().height > 700;
   return (
-    <View className="mt-12 flex-row gap-1">
+    <View className={`flex-row gap-1 ${isTall ? 'mt-16' : ''}`}>
       {COLOURS.map((colour) => (
         <ManaSymbol key={colour} symbol={colour} size={34} />
       ))}

@@ -11,6 +11,7 @@ const MIN_TARGET = 44;
 const COUNT_WIDTH = 28;
 /** Six counts and the two-part toggle, with its border. */
 const TALLY_WIDTH = 8 * MIN_TARGET + 6;
+const MIN_TILE_WIDTH = 92;
 const STEPPER_ROW_HEIGHT = 52;
 /** Below this, pinned controls would leave room for fewer than three rows of results. */
 const MIN_HEIGHT_TO_PIN = 700;
@@ -35,8 +36,8 @@ export function tallyOverhang({ width }: Window): number {
   return needed > 0 && needed <= GUTTER ? needed : 0;
 }
 
-export function tileColumns({ fontScale }: Window): number {
-  return Math.max(1, Math.min(3, Math.floor(3.6 / fontScale)));
+export function tileColumns({ width, fontScale }: Window): number {
+  return Math.min(3, howManyFit(width, MIN_TILE_WIDTH * fontScale));
 }
 
 export function tileWidth(window: Window): number {
