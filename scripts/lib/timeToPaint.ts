@@ -5,11 +5,16 @@ export type PaintTimes = { tap: number; results: number };
 
 /** A player's pause between taps, in which the app's background work can finish. */
 const PAUSE_MS = 150;
-/** Results that have not changed by now are the same as before the tap. */
-const PATIENCE_MS = 600;
 
-/** Times from the finger lifting, or the key going down. */
-export async function timeToPaint(page: Page, act: () => Promise<void>): Promise<PaintTimes> {
+/**
+ * Times from the finger lifting, or the key going down. Results that have not changed within
+ * `patienceMs` are taken to be those of the first frame.
+ */
+export async function timeToPaint(
+  page: Page,
+  act: () => Promise<void>,
+  patienceMs: number,
+): Promise<PaintTimes> {
   await page.waitForTimeout(PAUSE_MS);
   const probe = await page.evaluateHandle(() => ({
     input: new Promise<Event>((resolve) => {
@@ -47,7 +52,7 @@ export async function timeToPaint(page: Page, act: () => Promise<void>): Promise
         return { tap: first.at - timeStamp, results: withResults.at - timeStamp };
       }),
     };
-  }, PATIENCE_MS);
+  }, patienceMs);
 
   await act();
   return watch.evaluate(({ times }) => times);

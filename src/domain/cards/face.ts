@@ -1,13 +1,14 @@
 import { parseCost, type Cost } from '@/domain/mana/cost';
 
 import type { CardRecord, FaceRecord } from './record';
-import { hasKeyword } from './text';
+import { keywordsOf, type Keywords } from './text';
 
 /** What the rules need to know about one face. */
 export type Face = {
   typeLine: string;
   /** Rules text without reminder text, and with "this spell" or the like for the card's name. */
   text: string;
+  keywords: Keywords;
   /** Null for a face that cannot be cast. */
   cost: Cost | null;
   isInstantSpeed: boolean;
@@ -24,13 +25,15 @@ export function readFace(record: CardRecord, position: number): Face {
   const face = record.card_faces[position];
   const typeLine = face.type_line;
   const text = withoutOwnName(face.oracle_text.replace(REMINDER_TEXT, ''), face).trim();
+  const keywords = keywordsOf(text);
   const canBeCast = face.mana_cost !== '' && !/\bLand\b/.test(typeLine);
   return {
     typeLine,
     text,
+    keywords,
     cost: canBeCast ? parseCost(face.mana_cost) : null,
-    isInstantSpeed: canBeCast && (typeLine.includes('Instant') || hasKeyword(text, 'flash')),
-    isCreature: typeLine.includes('Creature') || hasKeyword(text, 'ninjutsu'),
+    isInstantSpeed: canBeCast && (typeLine.includes('Instant') || keywords.has('flash')),
+    isCreature: typeLine.includes('Creature') || keywords.has('ninjutsu'),
     isPreparedSpell: record.layout === 'prepare' && position > 0,
   };
 }

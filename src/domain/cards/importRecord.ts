@@ -32,7 +32,7 @@ function importFace(record: CardRecord, position: number): Card | null {
     recordId: record.id,
     manaValue: cost.manaValue,
     cost,
-    keywords: record.keywords.filter((keyword) => mentions(printed.oracle_text, keyword)),
+    keywords: ownKeywords(record, printed),
     colors: printed.colors ?? COLOURS.filter((colour) => cost.text.includes(colour)),
     rarity: RARITIES.find((rarity) => rarity === record.rarity) ?? 'special',
     setCode: record.set,
@@ -60,7 +60,12 @@ function toPrintedFace(face: FaceRecord): PrintedFace {
 }
 
 /** A record's keywords merge its faces, so each face keeps those that its own text has, whole. */
-function mentions(text: string, keyword: string): boolean {
-  const words = (phrase: string): string => ` ${phrase.toLowerCase().replace(/\W+/g, ' ').trim()} `;
-  return words(text).includes(words(keyword));
+function ownKeywords({ keywords, card_faces: faces }: CardRecord, face: FaceRecord): string[] {
+  if (faces.length === 1) return keywords;
+  const text = spacedWords(face.oracle_text);
+  return keywords.filter((keyword) => text.includes(spacedWords(keyword)));
+}
+
+function spacedWords(text: string): string {
+  return ` ${text.toLowerCase().replace(/\W+/g, ' ').trim()} `;
 }

@@ -2,6 +2,7 @@
 const SENTENCE = /(?:[^."]|"[^"]*[^."]"|"[^"]*"(?= [a-z]))+(?:"[^"]*"|\.)?/g;
 /** An ability word or a mode's name, as in "Delirium — " and "• Stun — ". */
 const LABEL = /^(• )?([^.:"—]+ — )?/;
+const KEYWORD = /^[a-z-]+(?=$|—| \{| \d| for | an? )/i;
 
 export function sentencesOf(line: string): string[] {
   return (line.match(SENTENCE) ?? []).map((sentence) => sentence.trim());
@@ -12,21 +13,27 @@ export function linesOf(text: string): string[] {
   return text.split('\n').map((line) => line.replace(LABEL, ''));
 }
 
-/**
- * A keyword that the card has itself, with what follows it: "Flashback {2}{U}", "Affinity for
- * Lizards". A keyword starts its line, or stands in a list such as "Flash, convoke".
- */
-export function findKeyword(text: string, keyword: string): string | undefined {
-  if (!text.includes(keyword) && !text.includes(capitalise(keyword))) return undefined;
-  const start = new RegExp(`^${keyword}($|—| \\{| \\d| for | an? )`, 'i');
-  return text
-    .split('\n')
-    .flatMap((line) => (line.includes('.') ? [line] : line.split(/[,;] /)))
-    .find((ability) => start.test(ability));
+export function sentencesMatching(text: string, wording: RegExp): string[] {
+  if (!wording.test(text)) return [];
+  return linesOf(text)
+    .flatMap(sentencesOf)
+    .filter((sentence) => wording.test(sentence));
 }
 
-export function hasKeyword(text: string, keyword: string): boolean {
-  return findKeyword(text, keyword) !== undefined;
+/** Each keyword in lower case, with its whole wording: "Flashback {2}{U}", "Affinity for Lizards". */
+export type Keywords = ReadonlyMap<string, string>;
+
+/** The keywords that a card has itself. One starts its line, or is in a list: "Flash, convoke". */
+export function keywordsOf(text: string): Keywords {
+  const abilities = text
+    .split('\n')
+    .flatMap((line) => (line.includes('.') ? [line] : line.split(/[,;] /)));
+  return new Map(
+    abilities.flatMap((ability) => {
+      const keyword = KEYWORD.exec(ability)?.[0];
+      return keyword ? [[keyword.toLowerCase(), ability]] : [];
+    }),
+  );
 }
 
 export function capitalise(text: string): string {

@@ -1,5 +1,5 @@
 import { acrossTheTable } from '@/domain/cards/acrossTheTable';
-import { findKeyword, uncapitalise } from '@/domain/cards/text';
+import { uncapitalise, type Keywords } from '@/domain/cards/text';
 import { costNamedIn, FREE } from '@/domain/mana/cost';
 
 import type { Price } from './play';
@@ -23,10 +23,10 @@ export function spelledOutPrices(text: string): Price[] {
   return [{ cost: costNamedIn(payment) ?? FREE, conditions: [`If ${acrossTheTable(needs)}`] }];
 }
 
-/** The cost of each of these keywords that the card has: the mana that it names, else nothing. */
-export function keywordPrices(text: string, keywords: Record<string, string>): Price[] {
-  return Object.entries(keywords).flatMap(([keyword, condition]) => {
-    const ability = findKeyword(text, keyword);
+/** The cost of each keyword in the table that the card has: the mana that it names, else nothing. */
+export function keywordPrices(keywords: Keywords, conditions: Record<string, string>): Price[] {
+  return Object.entries(conditions).flatMap(([keyword, condition]) => {
+    const ability = keywords.get(keyword);
     if (!ability) return [];
     const payment = OTHER_PAYMENT.exec(ability)?.[1];
     const duties = payment ? [`They must ${uncapitalise(acrossTheTable(payment))}`] : [];

@@ -15,7 +15,7 @@ import { instantSpeedPrice } from './timing';
 export function findWays(face: Face): Way[] {
   const casts = [
     ...instantSpeedSpells(face),
-    ...keywordPrices(face.text, OWN_TIMING_KEYWORDS).flatMap((price) => spells(face, price)),
+    ...keywordPrices(face.keywords, OWN_TIMING_KEYWORDS).flatMap((price) => spells(face, price)),
   ];
   const plays = [
     ...casts.flatMap(splitOwnAbilities),
@@ -28,10 +28,10 @@ function instantSpeedSpells(face: Face): Play[] {
   const price = instantSpeedPrice(face);
   if (!price) return [];
   const alternatives = face.isInstantSpeed
-    ? [...spelledOutPrices(face.text), ...keywordPrices(face.text, ALTERNATIVE_COST_KEYWORDS)]
+    ? [...spelledOutPrices(face.text), ...keywordPrices(face.keywords, ALTERNATIVE_COST_KEYWORDS)]
     : [];
   return [
-    ...spells(face, price).flatMap((spell) => withReductions(spell, 'spell')),
+    ...spells(face, price).flatMap((spell) => withReductions(spell, 'spell', face.keywords)),
     ...alternatives.flatMap((alternative) => spells(face, alternative)),
   ];
 }

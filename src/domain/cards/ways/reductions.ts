@@ -1,5 +1,5 @@
 import { acrossTheTable } from '@/domain/cards/acrossTheTable';
-import { capitalise, findKeyword, linesOf, sentencesOf } from '@/domain/cards/text';
+import { capitalise, sentencesMatching, type Keywords } from '@/domain/cards/text';
 import { costNamedIn, FREE, type Cost } from '@/domain/mana/cost';
 import { reduceCost, withoutGeneric } from '@/domain/mana/costArithmetic';
 
@@ -15,11 +15,15 @@ const OPEN_ENDED = /\{X\} less|\bfor each\b/i;
 const NEEDLESS_WORDS = /this (spell|ability) (?=costs)| to (cast|activate)\b/gi;
 
 /** The play as it is, then at each lower cost that its text allows. */
-export function withReductions(play: Play, subject: 'spell' | 'ability'): Play[] {
+export function withReductions(
+  play: Play,
+  subject: 'spell' | 'ability',
+  keywords: Keywords = new Map(),
+): Play[] {
   const prices = [
     statedReduction(play, COSTS_LESS[subject]),
-    ...keywordReductions(play.text, NO_GENERIC_KEYWORDS, withoutGeneric(play.cost)),
-    ...keywordReductions(play.text, NO_MANA_KEYWORDS, FREE),
+    ...keywordReductions(keywords, NO_GENERIC_KEYWORDS, withoutGeneric(play.cost)),
+    ...keywordReductions(keywords, NO_MANA_KEYWORDS, FREE),
   ];
   const cheaper = prices
     .filter(({ cost }) => cost.manaValue < play.cost.manaValue)
@@ -32,9 +36,7 @@ export function withReductions(play: Play, subject: 'spell' | 'ability'): Play[]
 }
 
 function statedReduction({ text, cost }: Play, wording: RegExp): Price {
-  const sentences = linesOf(text)
-    .flatMap(sentencesOf)
-    .filter((sentence) => wording.test(sentence));
+  const sentences = sentencesMatching(text, wording);
   return { cost: sentences.reduce(applyReduction, cost), conditions: sentences.map(toCondition) };
 }
 
@@ -48,9 +50,13 @@ function toCondition(sentence: string): string {
   return capitalise(acrossTheTable(sentence.replace(NEEDLESS_WORDS, '').replace(/\.$/, '')));
 }
 
-function keywordReductions(text: string, keywords: Record<string, string>, cost: Cost): Price[] {
-  return Object.entries(keywords).flatMap(([keyword, meaning]) => {
-    const ability = findKeyword(text, keyword);
+function keywordReductions(
+  keywords: Keywords,
+  meanings: Record<string, string>,
+  cost: Cost,
+): Price[] {
+  return Object.entries(meanings).flatMap(([keyword, meaning]) => {
+    const ability = keywords.get(keyword);
     return ability ? [{ cost, conditions: [`${capitalise(ability)}: ${meaning}`] }] : [];
   });
 }

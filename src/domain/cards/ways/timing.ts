@@ -1,6 +1,6 @@
 import { acrossTheTable } from '@/domain/cards/acrossTheTable';
 import type { Face } from '@/domain/cards/face';
-import { hasKeyword, uncapitalise } from '@/domain/cards/text';
+import { uncapitalise } from '@/domain/cards/text';
 import { costNamedIn } from '@/domain/mana/cost';
 import { addCosts } from '@/domain/mana/costArithmetic';
 
@@ -22,6 +22,7 @@ const COST_SMALL_PRINT = / (as an additional cost|in addition to).*/;
 export function instantSpeedPrice({
   cost,
   text,
+  keywords,
   isInstantSpeed,
   isPreparedSpell,
 }: Face): Price | null {
@@ -29,7 +30,7 @@ export function instantSpeedPrice({
   if (isInstantSpeed && isPreparedSpell) {
     return { cost, conditions: ['If its creature is in play and prepared'] };
   }
-  if (isInstantSpeed && hasKeyword(text, 'aftermath')) {
+  if (isInstantSpeed && keywords.has('aftermath')) {
     return { cost, conditions: ['Aftermath, if it is in their graveyard'] };
   }
   if (isInstantSpeed || OUTRIGHT_FLASH.test(text)) return { cost, conditions: [] };

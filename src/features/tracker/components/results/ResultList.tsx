@@ -1,5 +1,5 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { List } from '@/components/List';
@@ -22,46 +22,55 @@ type Props = {
 };
 
 /** The sections, and Card Detail for whichever card is tapped. */
-export function ResultList({ results, header, footer, minHeight }: Props): ReactNode {
-  const { items, listRef, toggleFold } = results;
+export function ResultList(props: Props): ReactNode {
   const [opened, setOpened] = useState<Threat | null>(null);
-
-  const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<ResultItem>): ReactElement => {
-      if (item.type === 'title') return <SectionHeading kind={item.kind} count={item.count} />;
-      if (item.type === 'tiles') return <TileRow threats={item.threats} onOpen={setOpened} />;
-      return (
-        <>
-          <PanelRow isFirst={!isInPanel(items[index - 1])} isLast={!isInPanel(items[index + 1])}>
-            {item.type === 'row' ? (
-              <ThreatRow {...item.threat} onOpen={setOpened} />
-            ) : (
-              <FoldButton fold={item} onToggle={toggleFold} />
-            )}
-          </PanelRow>
-          {items[index + 1]?.type === 'tiles' && <View className="h-2" />}
-        </>
-      );
-    },
-    [items, toggleFold],
-  );
-
   return (
     <>
-      <List
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        getItemType={typeOf}
-        keyExtractor={cellKey}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        minHeight={minHeight}
-      />
+      <Items {...props} onOpen={setOpened} />
       {opened && <CardDetailSheet {...opened} onClose={() => setOpened(null)} />}
     </>
   );
 }
+
+const Items = memo(function Items({
+  results,
+  header,
+  footer,
+  minHeight,
+  onOpen,
+}: Props & { onOpen: (threat: Threat) => void }): ReactNode {
+  const { items, listRef, toggleFold } = results;
+
+  function renderItem({ item, index }: ListRenderItemInfo<ResultItem>): ReactElement {
+    if (item.type === 'title') return <SectionHeading kind={item.kind} count={item.count} />;
+    if (item.type === 'tiles') return <TileRow threats={item.threats} onOpen={onOpen} />;
+    return (
+      <>
+        <PanelRow isFirst={!isInPanel(items[index - 1])} isLast={!isInPanel(items[index + 1])}>
+          {item.type === 'row' ? (
+            <ThreatRow {...item.threat} onOpen={onOpen} />
+          ) : (
+            <FoldButton fold={item} onToggle={toggleFold} />
+          )}
+        </PanelRow>
+        {items[index + 1]?.type === 'tiles' && <View className="h-2" />}
+      </>
+    );
+  }
+
+  return (
+    <List
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      getItemType={typeOf}
+      keyExtractor={cellKey}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      minHeight={minHeight}
+    />
+  );
+});
 
 function typeOf(item: ResultItem): string {
   return item.type;
