@@ -10,6 +10,11 @@ import { run } from './lib/run';
 const USAGE =
   'Usage: npm run -s cards -- <standard | set code | file.jsonl.gz> [--mana "W WU flex"] [--json]';
 
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 run(async () => {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
