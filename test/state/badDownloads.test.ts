@@ -33,8 +33,8 @@ const FAULTS: [string, string, Fault][] = [
   ['more pages but no address', 'badAnswer', altered(() => ({ has_more: true, next_page: null }))],
 ];
 
-async function midGame(setCodes: string[] = []) {
-  const scryfall = await startScryfall();
+async function midGame(setCodes: string[] = [], timeoutMs?: number) {
+  const scryfall = await startScryfall(timeoutMs);
   const phone = await setUpPhone(setCodes, { cardSource: scryfall.source });
   const stores = await openStores(phone.services);
   stores.game.setState((game) => adjust(game, 'U', 1));
@@ -48,14 +48,16 @@ function cardsAndPool({ library, game }: Stores) {
 
 describe.each([1, 2])('on page %i of an update', (page) => {
   describe.each(FAULTS)('%s', (_, reason, fault) => {
+    const timeoutMs = reason === 'timeout' ? 500 : undefined;
+
     it(`fails as "${reason}"`, async () => {
-      const { scryfall, updater } = await midGame();
+      const { scryfall, updater } = await midGame([], timeoutMs);
       scryfall.faults.set(page, fault);
       await expect(updater.updateEverything()).rejects.toMatchObject({ failure: { reason } });
     });
 
     it('leaves the cards and the game as they were', async () => {
-      const { scryfall, phone, ...stores } = await midGame();
+      const { scryfall, phone, ...stores } = await midGame([], timeoutMs);
       const before = cardsAndPool(stores);
       scryfall.faults.set(page, fault);
       await Promise.allSettled([stores.updater.updateEverything()]);

@@ -34,7 +34,7 @@ const running: LocalServer[] = [];
 afterEach(() => running.splice(0).forEach((server) => server.close()));
 
 /** A Scryfall on this machine with two pages of 50 cards, and the real client pointed at it. */
-export async function startScryfall() {
+export async function startScryfall(timeoutMs?: number) {
   const clock = fakeClock();
   const requests: { url: URL; headers: IncomingMessage['headers']; at: number }[] = [];
   const faults = new Map<number, Fault>();
@@ -60,7 +60,7 @@ export async function startScryfall() {
     address,
     clock,
     userAgent: 'Holdup/1.2.3',
-    timeoutMs: 2000,
+    timeoutMs,
   });
   return { address, source, clock, requests, faults };
 }
