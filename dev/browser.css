@@ -9,3 +9,8 @@
 input {
   outline: none;
 }
+
+/* Once it is prefixed for old browsers, Tailwind's placeholder grey lands on the field itself. */
+#root input:placeholder-shown {
+  color: rgb(var(--ink));
+}
