@@ -45,7 +45,7 @@ function Turns({ session: { turns, startedAt } }: { session: Session }): ReactNo
 
   const header = (
     <>
-      <HintBanner />
+      <HintBanner hint={hint} />
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-1 pb-2 pt-3">
         <Text role="heading" weight="bold" className="shrink">
           {historyStrings.summary(environmentName, turns.length)}

@@ -6,13 +6,12 @@ import { Icon } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
-import { usePatternHint } from '@/features/tracker/hooks/usePatternHint';
+import type { PatternHint } from '@/domain/session/pattern';
 import { patternStrings } from '@/strings/pattern';
 import { useIsTextLarge } from '@/theme/Look';
 
 /** Draws nothing until there is a pattern. */
-export function HintBanner(): ReactNode {
-  const hint = usePatternHint();
+export function HintBanner({ hint }: { hint: PatternHint | null }): ReactNode {
   const isTextLarge = useIsTextLarge();
   const sentence = hint && patternStrings.sentence(hint);
   useAnnouncement(sentence);

@@ -5,6 +5,7 @@ import { Columns } from '@/components/Columns';
 import { COUNTERS } from '@/domain/mana/sources';
 import { SaveWarning } from '@/features/shell/components/SaveWarning';
 import { HintBanner } from '@/features/tracker/components/HintBanner';
+import { usePatternHint } from '@/features/tracker/hooks/usePatternHint';
 import {
   COUNTER_GAP,
   counterColumns,
@@ -41,8 +42,13 @@ export const Controls = memo(function Controls({
           ))}
         </Columns>
       )}
-      <HintBanner />
+      <CurrentHint />
       <SaveWarning />
     </View>
   );
 });
+
+/** Apart from the controls, so that Next Turn does not draw every counter again. */
+function CurrentHint(): ReactNode {
+  return <HintBanner hint={usePatternHint()} />;
+}
