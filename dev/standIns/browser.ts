@@ -21,12 +21,10 @@ const files: FileStore = {
 
 const network: Network = {
   watch(listener) {
-    const watching = new AbortController();
     const report = (): void => listener(navigator.onLine);
-    window.addEventListener('online', report, { signal: watching.signal });
-    window.addEventListener('offline', report, { signal: watching.signal });
+    window.addEventListener('online', report);
+    window.addEventListener('offline', report);
     report();
-    return () => watching.abort();
   },
 };
 

@@ -14,15 +14,11 @@ export function switchedNetwork(network: Network): Network {
       let isConnected = true;
       const report = (): void =>
         listener(isConnected && switches.getState().downloads !== 'offline');
-      const stopSwitches = switches.subscribe(report);
-      const stopNetwork = network.watch((online) => {
+      switches.subscribe(report);
+      network.watch((online) => {
         isConnected = online;
         report();
       });
-      return () => {
-        stopSwitches();
-        stopNetwork();
-      };
     },
   };
 }

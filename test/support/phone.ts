@@ -43,7 +43,6 @@ export function newPhone(overrides: Partial<Services> = {}) {
       watch(listener) {
         listeners.add(listener);
         listener(isOnline);
-        return () => listeners.delete(listener);
       },
     },
     haptics: { light: jest.fn(), soft: jest.fn() },

@@ -5,7 +5,7 @@ export interface Clock {
 
 export interface Network {
   /** Reports whether the phone is online, soon after the call and at every change. */
-  watch(listener: (online: boolean) => void): () => void;
+  watch(listener: (online: boolean) => void): void;
 }
 
 export interface Haptics {

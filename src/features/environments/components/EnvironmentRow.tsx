@@ -53,7 +53,7 @@ export const EnvironmentRow = memo(function EnvironmentRow({
         label={spoken.filter(Boolean).join(', ')}
         disabled={isOutOfReach}
         onPress={() => onChoose(environment)}
-        className="flex-row items-center gap-3 px-3 py-2.5 active:opacity-60"
+        className="flex-row items-center gap-3 px-3 py-2.5"
       >
         {!isTextLarge && (
           <Monogram>

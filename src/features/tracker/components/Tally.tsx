@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Tappable } from '@/components/Tappable';
@@ -38,12 +38,7 @@ export function Tally({ sections, onChoose }: Props): ReactNode {
 
 type CountProps = Pick<Props, 'onChoose'> & { kind: Kind; castable: number; possible: number };
 
-const KindCount = memo(function KindCount({
-  kind,
-  castable,
-  possible,
-  onChoose,
-}: CountProps): ReactNode {
+function KindCount({ kind, castable, possible, onChoose }: CountProps): ReactNode {
   const isEmpty = castable + possible === 0;
   const padding = useIsTextLarge() ? 'px-3' : 'px-px';
   return (
@@ -67,4 +62,4 @@ const KindCount = memo(function KindCount({
       </Text>
     </Tappable>
   );
-});
+}
