@@ -1,3 +1,4 @@
+import { inChunksOf } from '@/domain/chunks';
 import type { CardSource } from '@/domain/ports/CardSource';
 
 import { sampleCardRecords, sampleSetRecords } from './sampleRecords';
@@ -13,8 +14,8 @@ export const sampleSource: CardSource = {
     const records = sampleCardRecords.filter((record) =>
       codes ? codes.includes(record.set) : record.legalities.standard === 'legal',
     );
-    for (let start = 0; start < records.length; start += PAGE_SIZE) {
-      onPage({ records: records.slice(start, start + PAGE_SIZE), total: records.length });
+    for (const page of inChunksOf(PAGE_SIZE, records)) {
+      onPage({ records: page, total: records.length });
     }
   },
 };

@@ -1,6 +1,12 @@
 import type { Card } from '@/domain/cards/card';
 import type { Cost } from '@/domain/mana/cost';
-import { groupThreats, isEmpty, type Section, type Threat } from '@/domain/threats/sections';
+import {
+  groupThreats,
+  isAnyCastable,
+  isEmpty,
+  type Section,
+  type Threat,
+} from '@/domain/threats/sections';
 import { cardStrings, kindNames } from '@/strings/cards';
 import { trackerStrings } from '@/strings/tracker';
 
@@ -21,9 +27,8 @@ export function toTextLines(cards: Card[], isAffordable: IsAffordable): string[]
     ...new Map(cards.map((card) => [card.name + card.ways[0].condition, card])).values(),
   ];
   const sections = groupThreats(oneEach, isAffordable).filter((section) => !isEmpty(section));
-  const isAnyCastable = sections.some(({ castable }) => castable.length > 0);
   return [
-    ...(isAnyCastable ? [] : [trackerStrings.nothingCastable]),
+    ...(isAnyCastable(sections) ? [] : [trackerStrings.nothingCastable]),
     ...sections.flatMap(sectionLines),
   ];
 }

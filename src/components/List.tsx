@@ -1,13 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type Ref } from 'react';
 
+import { GUTTER } from '@/theme/spacing';
+
 type Props<T> = Omit<FlashListProps<T>, 'onScroll'> & {
   ref?: Ref<FlashListRef<T>>;
   /** Of the content, however few rows there are. */
   minHeight?: number;
 };
 
-const PADDING = { paddingHorizontal: 12, paddingBottom: 16 };
+const PADDING = { paddingHorizontal: GUTTER, paddingBottom: 16 };
 /** Left on, the list would hold on to its top row and put new ones above the view. */
 const NO_ANCHOR = { disabled: true };
 

@@ -1,6 +1,6 @@
 import { isNumeral, isTwoOrColour, symbolsOf } from '@/domain/mana/cost';
-import type { ManaPool } from '@/domain/mana/pool';
-import { SOURCES, typesIn, type Counter, type Source } from '@/domain/mana/sources';
+import { openSources, type ManaPool } from '@/domain/mana/pool';
+import { typesIn, type Counter, type Source } from '@/domain/mana/sources';
 
 import { inWords, listOf } from './format';
 
@@ -55,6 +55,5 @@ export function speakSymbolsIn(text: string): string {
 }
 
 export function speakPool(pool: ManaPool): string {
-  const open = SOURCES.filter((source) => pool[source] > 0);
-  return listOf(open.map((source) => `${pool[source]} ${sourceName(source)}`));
+  return listOf(openSources(pool).map((source) => `${pool[source]} ${sourceName(source)}`));
 }

@@ -10,3 +10,7 @@ export const EMPTY_POOL = Object.fromEntries(SOURCES.map((source) => [source, 0]
 export function totalMana(pool: ManaPool): number {
   return SOURCES.reduce((total, source) => total + pool[source], 0);
 }
+
+export function openSources(pool: ManaPool): Source[] {
+  return SOURCES.filter((source) => pool[source] > 0);
+}

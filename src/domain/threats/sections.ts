@@ -45,6 +45,10 @@ export function isEmpty(section: Section): boolean {
   return section.castable.length === 0 && section.alsoPossible.length === 0;
 }
 
+export function isAnyCastable(sections: Section[]): boolean {
+  return sections.some(({ castable }) => castable.length > 0);
+}
+
 function dearestFirst(a: Threat, b: Threat): number {
   return b.way.cost.manaValue - a.way.cost.manaValue;
 }

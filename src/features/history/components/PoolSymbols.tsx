@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { ManaCost } from '@/components/mana/ManaCost';
 import { symbolOf } from '@/components/mana/ManaSymbol';
 import { Text } from '@/components/Text';
-import { totalMana, type ManaPool } from '@/domain/mana/pool';
-import { SOURCES, type Source } from '@/domain/mana/sources';
+import { openSources, totalMana, type ManaPool } from '@/domain/mana/pool';
+import type { Source } from '@/domain/mana/sources';
 
 const SIZE = 22;
 /** More symbols than this are quicker to read as a count beside each colour. */
 const MOST_SYMBOLS = 7;
 
 export function PoolSymbols({ pool }: { pool: ManaPool }): ReactNode {
-  const open = SOURCES.filter((source) => pool[source] > 0);
+  const open = openSources(pool);
   const braced = (source: Source): string => `{${symbolOf(source)}}`;
 
   if (totalMana(pool) <= MOST_SYMBOLS) {

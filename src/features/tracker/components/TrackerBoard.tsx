@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Link } from '@/components/Link';
 import { totalMana, type ManaPool } from '@/domain/mana/pool';
-import { findThreats, isEmpty, type Section } from '@/domain/threats/sections';
+import { findThreats, isAnyCastable, isEmpty, type Section } from '@/domain/threats/sections';
 import { AdBanner } from '@/features/purchases/components/AdBanner';
 import { useResults } from '@/features/tracker/hooks/useResults';
 import { scrollsAsOne } from '@/features/tracker/services/trackerLayout';
@@ -56,7 +56,7 @@ export const TrackerBoard = memo(function TrackerBoard({ pool, onOpenDuals }: Pr
       )}
       <TrackerStatus
         hasMana={hasMana}
-        hasCastable={sections.some(({ castable }) => castable.length > 0)}
+        hasCastable={isAnyCastable(sections)}
         hasResults={results.items.length > 0}
       />
       {!hasMana && !sections.every(isEmpty) && (

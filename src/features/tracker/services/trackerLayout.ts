@@ -1,8 +1,9 @@
 import type { ScaledSize } from 'react-native';
 
+import { GUTTER } from '@/theme/spacing';
+
 type Window = Pick<ScaledSize, 'width' | 'height' | 'fontScale'>;
 
-const GUTTER = 12;
 export const COUNTER_GAP = 4;
 export const TILE_GAP = 8;
 
